@@ -1,0 +1,33 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+
+import { webProps } from '../web-props';
+
+interface CoverableProps extends ViewProps {
+  covered: boolean;
+}
+
+/** Out of reach of keyboard and screen reader while covered. Afterwards, focus returns to it. */
+export function Coverable({ covered, ...rest }: CoverableProps): ReactElement {
+  const lastFocused = useRef<unknown>(null);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || covered || document.activeElement !== document.body) return;
+    if (lastFocused.current instanceof HTMLElement) {
+      lastFocused.current.focus({ preventScroll: true });
+    }
+  }, [covered]);
+
+  return (
+    <View
+      {...rest}
+      {...webProps({ inert: covered })}
+      aria-hidden={covered}
+      // Android would otherwise flatten the view away, and rebuild its children when it is covered.
+      collapsable={false}
+      onFocus={(event) => {
+        lastFocused.current = event.target;
+      }}
+    />
+  );
+}
