@@ -1,0 +1,33 @@
+import { afterEach, expect, it, vi } from 'vitest';
+
+import { temporaryProject } from '@/tests/temporary-project';
+
+import { fingerprintSources } from './fingerprint';
+
+const FILES = { 'app/(tabs)/[id].tsx': 'a', 'lib/sum.ts': 'b', 'tailwind.config.ts': 'c' };
+
+function fingerprintWith(changes) {
+  const project = temporaryProject({ ...FILES, ...changes });
+  const fingerprint = fingerprintSources(project.root);
+  project.remove();
+  return fingerprint;
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+it.each([...Object.keys(FILES), 'components/ui/New.tsx', '.env.local'])(
+  'changes with %s',
+  (file) => {
+    expect(fingerprintWith({ [file]: 'edited' })).not.toBe(fingerprintWith({}));
+  }
+);
+
+it.each(['lib/sum.test.ts', 'README.md', 'dist/web/index.html'])('ignores %s', (file) => {
+  expect(fingerprintWith({ [file]: 'edited' })).toBe(fingerprintWith({}));
+});
+
+it('changes with a setting that is built into the app', () => {
+  const before = fingerprintWith({});
+  vi.stubEnv('EXPO_PUBLIC_EXAMPLE', 'set');
+  expect(fingerprintWith({})).not.toBe(before);
+});
