@@ -1,0 +1,132 @@
+import { QueryClient } from '@tanstack/query-core';
+
+import { dayAt } from '@/lib/calendar/zone';
+import { addConnection, editConnection } from '@/lib/connections/connect';
+import type { Connection } from '@/lib/connections/connection';
+import type { Draft } from '@/lib/connections/draft';
+import { deleteAllData, deleteConnection, setEnabled } from '@/lib/connections/manage';
+import { recover } from '@/lib/connections/recover';
+import { addSamples, removeSamples } from '@/lib/connections/samples';
+import type { CurrencyCode } from '@/lib/money/currencies';
+import { type Overview, overviewOf } from '@/lib/overview/overview';
+import { removeOwnRate, saveOwnRate } from '@/lib/rates/own-rates';
+import type { OwnRate } from '@/lib/rates/rate-book';
+import { refreshRates } from '@/lib/rates/refresh-rates';
+import { createVault } from '@/lib/secrets/vault';
+import type { SourceType } from '@/lib/sources/kit/adapter';
+import { createRepository } from '@/lib/storage/repository';
+import { createSyncer, type SyncOutcome } from '@/lib/sync/syncer';
+
+import type { Core, Edges } from './edges';
+
+/** Everything that the app can do, with no screen. Call `open` before the rest. */
+export interface Runtime {
+  readonly core: Core;
+  /** Reads what is saved, once. Figures can be shown as soon as it resolves. */
+  open(): Promise<void>;
+  /** For a launch, a return and a background run: mends what a kill left, then syncs what is due. */
+  wake(): Promise<void>;
+  overview(): Overview;
+
+  syncAll(): Promise<SyncOutcome>;
+  syncOne(id: string, sampleStatus?: number): Promise<SyncOutcome>;
+
+  addConnection(type: SourceType, draft: Draft, signal?: AbortSignal): Promise<Connection>;
+  editConnection(id: string, draft: Draft, signal?: AbortSignal): Promise<void>;
+  setEnabled(id: string, enabled: boolean): Promise<void>;
+  deleteConnection(id: string): Promise<void>;
+  addSamples(): Promise<void>;
+  removeSamples(): Promise<void>;
+
+  setDisplayCurrency(currency: CurrencyCode): Promise<void>;
+  saveOwnRate(rate: OwnRate): Promise<void>;
+  removeOwnRate(rate: OwnRate): Promise<void>;
+  /** Asks the rate address again now, and throws where that fails. */
+  fetchRates(): Promise<void>;
+
+  /** Reads storage again, for records that could not be read. */
+  reload(): Promise<void>;
+  discardDamaged(key: string): Promise<void>;
+  deleteAllData(): Promise<void>;
+}
+
+export function createRuntime(edges: Edges): Runtime {
+  const repository = createRepository(edges.disk);
+  // Retries and the offline rule are our own, so the library's are off.
+  const always = { retry: false, networkMode: 'always', gcTime: Infinity } as const;
+  const queries = new QueryClient({ defaultOptions: { queries: always } });
+  const core: Core = { ...edges, repository, vault: createVault(edges.keychain), queries };
+  const syncer = createSyncer(core);
+  let opened: Promise<void> | undefined;
+  let isRecovered = false;
+
+  const load = (): Promise<void> => repository.exclusively((writer) => writer.load());
+
+  async function mend(): Promise<void> {
+    // With the keychain locked this fails, and is tried again on the next wake.
+    isRecovered = await repository
+      .exclusively((writer) => recover(core, writer))
+      .then(
+        () => true,
+        () => false
+      );
+  }
+
+  /** Figures do not wait for rates, and the Rates screen tells of a failure to fetch them. */
+  const cacheRates = (): Promise<void> => refreshRates(core).catch(() => undefined);
+
+  async function thenCacheRates<T>(work: Promise<T>): Promise<T> {
+    const result = await work;
+    void cacheRates();
+    return result;
+  }
+
+  function open(): Promise<void> {
+    if (!opened) {
+      opened = load();
+      edges.disk.onOutsideChange?.(() => void load());
+    }
+    return opened;
+  }
+
+  return {
+    core,
+    open,
+    async wake() {
+      await open();
+      if (!isRecovered) await mend();
+      await syncer.due();
+      await cacheRates();
+    },
+    overview() {
+      const timeZone = edges.clock.timeZone();
+      const today = dayAt(edges.clock.now(), timeZone);
+      return overviewOf(repository.current(), edges.bundledRates, { today, timeZone });
+    },
+
+    syncAll: () => thenCacheRates(syncer.all()),
+    syncOne: (id, sampleStatus) => thenCacheRates(syncer.one(id, sampleStatus)),
+
+    addConnection: (...args) => thenCacheRates(addConnection(core, ...args)),
+    editConnection: (...args) => thenCacheRates(editConnection(core, ...args)),
+    setEnabled: (id, enabled) => setEnabled(core, id, enabled),
+    deleteConnection: (id) => deleteConnection(core, id),
+    addSamples: () => thenCacheRates(addSamples(core)),
+    removeSamples: () => repository.exclusively((writer) => removeSamples(core, writer)),
+
+    setDisplayCurrency: (displayCurrency) =>
+      thenCacheRates(repository.exclusively((it) => it.put('settings', { displayCurrency }))),
+    saveOwnRate: (rate) => saveOwnRate(core, rate),
+    removeOwnRate: (rate) => removeOwnRate(core, rate),
+    fetchRates: () => refreshRates(core, true),
+
+    reload: () => load().then(mend),
+    async discardDamaged(key) {
+      await repository.exclusively(async (writer) => {
+        if (repository.current().damaged.some((it) => it.key === key)) await writer.remove(key);
+      });
+      await mend();
+    },
+    deleteAllData: () => deleteAllData(core),
+  };
+}

@@ -1,0 +1,105 @@
+import type { Source } from '@/lib/connections/connection';
+import { Fault } from '@/lib/faults/fault';
+
+import type { Disk } from './disk';
+import { type DocumentName, DOCUMENTS, type Documents, isDocumentName } from './documents';
+import { afterErase, beginErase, finishErase, isEraseUnfinished } from './erase';
+import { removeRecord, writeRecord } from './record';
+import { inOrderOfCreation, NOTHING_SAVED, readSaved, type Saved } from './saved';
+import { encodeSource, sourceKey } from './source-record';
+
+/** Each change is written first and published after, so no figure shows that was not saved. */
+export interface Writer {
+  load(): Promise<void>;
+  putSource(source: Source): Promise<void>;
+  /** Publishes without writing: for an error that must show even when it cannot be saved. */
+  showSource(source: Source): void;
+  put<Name extends DocumentName>(name: Name, value: Documents[Name]): Promise<void>;
+  /** Removes a source's record or a document, damaged or not. */
+  remove(key: string): Promise<void>;
+  eraseAll(): Promise<void>;
+}
+
+export interface Repository {
+  current(): Saved;
+  subscribe(listener: () => void): () => void;
+  /** Runs `task` alone, after those before it. It is the only way to change what is saved. */
+  exclusively<T>(task: (writer: Writer) => Promise<T>): Promise<T>;
+}
+
+export function createRepository(disk: Disk): Repository {
+  const listeners = new Set<() => void>();
+  let saved = NOTHING_SAVED;
+  let isErasing = false;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function publish(changes: Partial<Saved>): void {
+    saved = { ...saved, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  async function completeErase(): Promise<void> {
+    await finishErase(disk);
+    isErasing = false;
+  }
+
+  async function write(key: string, data: unknown): Promise<void> {
+    if (saved.damaged.some((record) => record.key === key)) {
+      throw new Fault('storage', 'Could not save over unreadable data. See Settings → Storage.');
+    }
+    // Otherwise the next launch would finish the erase, and take this record with it.
+    if (isErasing) await completeErase();
+    await writeRecord(disk, key, data);
+  }
+
+  function showSource(source: Source): void {
+    const others = saved.sources.filter(({ slot }) => slot !== source.slot);
+    publish({ sources: inOrderOfCreation([...others, source]) });
+  }
+
+  const writer: Writer = {
+    async load() {
+      const [found, isUnfinished] = await Promise.all([readSaved(disk), isEraseUnfinished(disk)]);
+      isErasing = isUnfinished;
+      publish(isErasing ? afterErase(found) : found);
+      if (isErasing) await completeErase().catch(() => undefined);
+    },
+    async putSource(source) {
+      await write(sourceKey(source.slot), encodeSource(source));
+      showSource(source);
+    },
+    showSource,
+    async put(name, value) {
+      await write(name, value);
+      publish({ [name]: value });
+    },
+    async remove(key) {
+      await removeRecord(disk, key);
+      publish({
+        ...(isDocumentName(key)
+          ? { [key]: DOCUMENTS[key].initial }
+          : { sources: saved.sources.filter(({ slot }) => sourceKey(slot) !== key) }),
+        damaged: saved.damaged.filter((record) => record.key !== key),
+      });
+    },
+    async eraseAll() {
+      await beginErase(disk);
+      isErasing = true;
+      publish(afterErase(saved));
+      await completeErase();
+    },
+  };
+
+  return {
+    current: () => saved,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    exclusively(task) {
+      const result = queue.then(() => task(writer));
+      queue = result.catch(() => undefined);
+      return result;
+    },
+  };
+}
