@@ -48,6 +48,8 @@ const themeBase = plugin(({ addBase }) => {
   addBase({
     body: { backgroundColor: 'rgb(var(--color-page))', '-webkit-font-smoothing': 'antialiased' },
     ':focus-visible': { outline: '2px solid rgb(var(--color-text))', outlineOffset: '2px' },
+    // Tailwind's reset, once minified, gives both of these a grey that is too pale.
+    'input::placeholder, input:placeholder-shown': { color: 'rgb(var(--color-muted))' },
   });
 });
 

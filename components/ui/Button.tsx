@@ -16,7 +16,7 @@ type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
 const LOOKS: Record<ButtonVariant, { box: string; ink: keyof Palette }> = {
   primary: { box: 'bg-primary', ink: 'onPrimary' },
   secondary: { box: 'bg-control', ink: 'text' },
-  danger: { box: 'bg-negative/10', ink: 'negative' },
+  danger: { box: 'bg-negative-wash', ink: 'negative' },
   plain: { box: 'min-h-11 py-2', ink: 'text' },
 };
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView, type ViewStyle } from 'react-native';
 
 import { useLayoutMode } from '@/hooks/useLayoutMode';
 import { overlaySpan, paddingAround } from '@/lib/theme/geometry';
@@ -49,6 +49,12 @@ export function Sheet({
   useDismissKey(inFront && !isDialogOpen, onClose);
   useDocumentTitle(title, inFront);
 
+  // A new title is a new step, which is read from its top.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
+
   const floats = mode.twoColumns;
   const { top, bottom } = mode.insets;
 
@@ -83,7 +89,9 @@ export function Sheet({
                 <IconButton variant="filled" glyph={X} label="Close" onPress={onClose} />
               </View>
               {scroll ? (
-                <ScrollArea contentContainerClassName="gap-4 px-5 pb-5 pt-2">{children}</ScrollArea>
+                <ScrollArea ref={scroller} contentContainerClassName="gap-4 px-5 pb-5 pt-2">
+                  {children}
+                </ScrollArea>
               ) : (
                 <View className="flex-1 gap-4 px-5 pt-2">{children}</View>
               )}

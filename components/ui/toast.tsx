@@ -9,17 +9,20 @@ import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { useLayoutMode } from '@/hooks/useLayoutMode';
+import { usePalette } from '@/hooks/usePalette';
 import { overlaySpan, paddingAround } from '@/lib/theme/geometry';
 import { FLOATING_SHADOW } from '@/lib/theme/tokens';
 
 import { Icon } from './Icon';
 import { TopLayer } from './overlay/TopLayer';
-import { STATUS_LOOKS, type StatusTone } from './status-tone';
+import type { StatusTone } from './status-tone';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 const VISIBLE_MS = 4000;
 const EXIT_MS = 400;
+// Enough to clear the tab bar, or a sheet's main button.
+const LIFT = 96;
 
 const GLYPHS: Record<StatusTone, LucideIcon> = {
   neutral: Info,
@@ -57,6 +60,7 @@ export function ToastHost(): ReactElement | null {
 
 function PassingToast({ message, tone }: ToastProps): ReactElement {
   const mode = useLayoutMode();
+  const { onPrimary } = usePalette();
   useAnnouncement(message);
 
   useEffect(() => {
@@ -67,16 +71,15 @@ function PassingToast({ message, tone }: ToastProps): ReactElement {
 
   const bubble = (
     <View
-      pointerEvents="none"
       className="w-full items-center"
-      style={paddingAround(overlaySpan(mode), mode.width)}>
+      style={{ ...paddingAround(overlaySpan(mode), mode.width), pointerEvents: 'none' }}>
       <View
         role="alert"
         testID="toast"
-        className="mx-5 max-w-[420px] flex-row items-center gap-2.5 rounded-card border border-border bg-raised px-4 py-3"
+        className="mx-5 max-w-[420px] flex-row items-center gap-2.5 rounded-control bg-primary px-4 py-3"
         style={{ boxShadow: FLOATING_SHADOW }}>
-        <Icon glyph={GLYPHS[tone]} size={18} tone={STATUS_LOOKS[tone].ink} />
-        <Text variant="label" className="shrink">
+        <Icon glyph={GLYPHS[tone]} size={18} color={onPrimary} />
+        <Text variant="label" className="shrink text-on-primary">
           {message}
         </Text>
       </View>
@@ -87,7 +90,8 @@ function PassingToast({ message, tone }: ToastProps): ReactElement {
     <Toast
       type="message"
       config={{ message: () => bubble }}
-      topOffset={mode.insets.top + 12}
+      position="bottom"
+      bottomOffset={mode.insets.bottom + LIFT}
       swipeable={false}
     />
   );

@@ -46,17 +46,16 @@ describe.each(SCHEMES)('the %s palette', (scheme) => {
     }
   });
 
-  it.each(SURFACES)('keeps badges and callouts at 4.5:1 on %s', (surface) => {
-    for (const signal of SIGNALS) {
-      const ground = washed(palette[signal], palette[surface]);
-      expect(contrast(palette[signal], ground), signal).toBeGreaterThanOrEqual(4.5);
-      expect(contrast(palette.text, ground), `text on ${signal}`).toBeGreaterThanOrEqual(4.5);
+  it.each(SIGNALS)('keeps %s badges and callouts at 4.5:1', (signal) => {
+    const ground = channelsOf(palette[`${signal}Wash`]);
+    for (const ink of [signal, 'text', 'muted'] as const) {
+      expect(contrast(palette[ink], ground), ink).toBeGreaterThanOrEqual(4.5);
     }
   });
 
   it.each(SURFACES)('keeps tinted icons at 4.5:1 on %s', (surface) => {
-    for (const [name, tint] of Object.entries(TINTS[scheme])) {
-      expect(contrast(tint, washed(tint, palette[surface])), name).toBeGreaterThanOrEqual(4.5);
+    for (const tint of [...Object.values(TINTS[scheme]), ...SIGNALS.map((name) => palette[name])]) {
+      expect(contrast(tint, washed(tint, palette[surface])), tint).toBeGreaterThanOrEqual(4.5);
     }
   });
 

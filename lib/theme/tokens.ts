@@ -23,6 +23,10 @@ export interface Palette {
   positive: string;
   negative: string;
   warning: string;
+  /** The grounds of badges and callouts. */
+  positiveWash: string;
+  negativeWash: string;
+  warningWash: string;
   chart: string;
 }
 
@@ -43,6 +47,9 @@ export const PALETTES: Record<Scheme, Palette> = {
     positive: '#0c7038',
     negative: '#ba1f26',
     warning: '#8a5200',
+    positiveWash: '#e0f5e7',
+    negativeWash: '#fde9e9',
+    warningWash: '#fdf1d6',
     chart: '#12964b',
   },
   dark: {
@@ -61,6 +68,9 @@ export const PALETTES: Record<Scheme, Palette> = {
     positive: '#4ade80',
     negative: '#fb8080',
     warning: '#f5b841',
+    positiveWash: '#13291c',
+    negativeWash: '#301a1b',
+    warningWash: '#2b2210',
     chart: '#4ade80',
   },
 };
@@ -84,7 +94,7 @@ export const TINTS: Record<Scheme, Record<Tint, string>> = {
   },
 };
 
-/** How much of its own colour lies behind a tinted icon or label: the `/10` of a class name. */
+/** How much of its own colour lies behind a tinted icon. */
 export const WASH_OPACITY = 0.1;
 
 export const CARD_SHADOW = '0 1px 3px rgba(0, 0, 0, 0.03)';

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 
 import { webProps } from '../web-props';
+import { useIsDialogOpen } from './open-dialogs';
 
 interface CoverableProps extends ViewProps {
   covered: boolean;
@@ -10,13 +11,15 @@ interface CoverableProps extends ViewProps {
 /** Out of reach of keyboard and screen reader while covered. Afterwards, focus returns to it. */
 export function Coverable({ covered, ...rest }: CoverableProps): ReactElement {
   const lastFocused = useRef<unknown>(null);
+  // Under a dialog the whole app is inert, and could not take focus yet.
+  const inReach = !useIsDialogOpen() && !covered;
 
   useEffect(() => {
-    if (Platform.OS !== 'web' || covered || document.activeElement !== document.body) return;
+    if (Platform.OS !== 'web' || !inReach || document.activeElement !== document.body) return;
     if (lastFocused.current instanceof HTMLElement) {
       lastFocused.current.focus({ preventScroll: true });
     }
-  }, [covered]);
+  }, [inReach]);
 
   return (
     <View
