@@ -2,8 +2,9 @@
 // checkout. Only the first two need the ready-built command.
 import { spawnSync } from 'node:child_process';
 
-const { npm_command: command, npm_config_local_prefix: installRoot } = process.env;
-const isInstallInCheckout = installRoot === process.cwd() && !['pack', 'publish'].includes(command);
+const isInstallInCheckout =
+  process.env.npm_config_local_prefix === process.cwd() &&
+  !['pack', 'publish'].includes(process.env.npm_command);
 
 if (!isInstallInCheckout) {
   // Standard output is left to `npm pack`, which prints the tarball's name there.

@@ -7,7 +7,9 @@ import { bundleCli } from './bundle-cli';
 import { exportNative } from './export-native';
 import { exportWeb, isWebCurrent } from './export-web';
 
-const USAGE = 'Usage: npm run build -- [web] [ios] [android] [cli] [--out DIR] [--if-stale]';
+const USAGE = `Usage: npm run build -- [web] [ios] [android] [cli] [--out DIR] [--if-stale]
+  --out DIR    Build one target there. An export empties the folder first
+  --if-stale   Skip the web build if its sources have not changed`;
 
 interface Target {
   readonly directory: string;

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { parse } from 'lossless-json';
 import * as v from 'valibot';
 
