@@ -13,6 +13,8 @@ export interface OwnRate {
   readonly to: CurrencyCode;
   readonly rate: string;
   readonly date: Day;
+  /** The day that it was typed, where that is after `date`. Its age counts from then. */
+  readonly enteredOn?: Day;
 }
 
 export interface Conversion {
@@ -87,7 +89,7 @@ export function createRateBook(layers: readonly RateLayer[], own: readonly OwnRa
     );
     if (!typed) return null;
     const rate = typed.from === from ? exact(typed.rate) : divide(ONE, exact(typed.rate));
-    return { from, to, rate, date: typed.date, origin: 'own' };
+    return { from, to, rate, date: typed.enteredOn ?? typed.date, origin: 'own' };
   }
 
   function fromTables(from: CurrencyCode, to: CurrencyCode, on: Day): Conversion | null {

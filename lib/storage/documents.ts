@@ -40,7 +40,13 @@ export const DOCUMENTS: { readonly [Name in DocumentName]: DocumentKind<Document
   ownRates: {
     title: 'Your own exchange rates',
     schema: v.array(
-      v.object({ from: currencySchema, to: currencySchema, rate: rateSchema, date: daySchema })
+      v.object({
+        from: currencySchema,
+        to: currencySchema,
+        rate: rateSchema,
+        date: daySchema,
+        enteredOn: v.optional(daySchema),
+      })
     ),
     initial: [],
     isKept: false,

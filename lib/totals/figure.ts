@@ -13,7 +13,7 @@ export interface Figure extends Sum {
 }
 
 export function isComplete(figure: Figure): boolean {
-  return figure.waitingFor.length === 0 && figure.notConverted.length === 0;
+  return figure.isKnown && figure.waitingFor.length === 0 && figure.notConverted.length === 0;
 }
 
 export function figureFor(earners: readonly Earner[], range: DayRange, view: Viewpoint): Figure {
@@ -22,7 +22,7 @@ export function figureFor(earners: readonly Earner[], range: DayRange, view: Vie
   const days = range.first === range.last ? [range.first] : daysOf(range);
   return {
     ...convertAndAdd(lotsOn(earners, days, view.timeZone), view),
-    isKnown: earners.length === 0 || earners.some(({ history }) => hasSyncedIn(history, span)),
+    isKnown: earners.some(({ history }) => hasSyncedIn(history, span)),
     waitingFor: earners
       .filter(({ history }) => !(isOver ? covers : hasSyncedIn)(history, span))
       .map(({ id }) => id),
