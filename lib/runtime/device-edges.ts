@@ -1,0 +1,28 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import { deviceClock } from '@/lib/clock/device-clock';
+import { deviceConnectivity } from '@/lib/network/device-connectivity';
+import { BUNDLED_RATES } from '@/lib/rates/bundled-rates';
+import { deviceKeychain } from '@/lib/secrets/device-keychain';
+import { deviceDisk } from '@/lib/storage/device-disk';
+
+import type { Edges } from './edges';
+
+const rateAddress: unknown = Constants.expoConfig?.extra?.rateAddress;
+
+export const deviceEdges: Edges = {
+  disk: deviceDisk,
+  keychain: deviceKeychain,
+  connectivity: deviceConnectivity,
+  clock: deviceClock,
+  newId: randomUUID,
+  bundledRates: BUNDLED_RATES,
+  rateAddress: typeof rateAddress === 'string' ? rateAddress : null,
+  async transport(request) {
+    // Saved figures are drawn before the HTTP library is needed.
+    const library = await import('@/lib/http/axios-transport').catch(() => null);
+    return library?.sendWithAxios(request, Platform.OS === 'web' ? 'browser' : 'phone') ?? 'unreachable';
+  },
+};
