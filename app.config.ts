@@ -20,6 +20,12 @@ const config: ExpoConfig = {
     'expo-localization',
     ['expo-build-properties', { ios: { enableSceneSupport: true, networkInspector: false } }],
   ],
+  extra: {
+    googleClientIds: {
+      ios: process.env.GOOGLE_IOS_CLIENT_ID?.trim(),
+      android: process.env.GOOGLE_ANDROID_CLIENT_ID?.trim(),
+    },
+  },
 };
 
 export default config;

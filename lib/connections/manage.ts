@@ -21,6 +21,7 @@ export function deleteConnection(core: Core, id: string): Promise<void> {
     if (!source) return;
     await writer.remove(sourceKey(source.slot));
     cancelSync(core, id);
+    core.accessTokens.clear();
     await vault.remove(source.slot);
     await vault.settle(repository.current().sources);
   });
@@ -29,6 +30,7 @@ export function deleteConnection(core: Core, id: string): Promise<void> {
 export function deleteAllData(core: Core): Promise<void> {
   return core.repository.exclusively(async (writer) => {
     cancelSync(core);
+    core.accessTokens.clear();
     try {
       await writer.eraseAll();
     } finally {

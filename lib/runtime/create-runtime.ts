@@ -8,6 +8,7 @@ import { deleteAllData, deleteConnection, setEnabled } from '@/lib/connections/m
 import { recover } from '@/lib/connections/recover';
 import { addSamples, removeSamples } from '@/lib/connections/samples';
 import type { CurrencyCode } from '@/lib/money/currencies';
+import { createAccessTokens } from '@/lib/oauth/access-tokens';
 import { type Overview, overviewOf } from '@/lib/overview/overview';
 import { removeOwnRate, saveOwnRate } from '@/lib/rates/own-rates';
 import type { OwnRate } from '@/lib/rates/rate-book';
@@ -55,7 +56,9 @@ export function createRuntime(edges: Edges): Runtime {
   // Retries and the offline rule are our own, so the library's are off.
   const always = { retry: false, networkMode: 'always', gcTime: Infinity } as const;
   const queries = new QueryClient({ defaultOptions: { queries: always } });
-  const core: Core = { ...edges, repository, vault: createVault(edges.keychain), queries };
+  const vault = createVault(edges.keychain);
+  const accessTokens = createAccessTokens(edges);
+  const core: Core = { ...edges, repository, vault, accessTokens, queries };
   const syncer = createSyncer(core);
   let opened: Promise<void> | undefined;
   let isRecovered = false;

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { deviceClock } from '@/lib/clock/device-clock';
 import { deviceConnectivity } from '@/lib/network/device-connectivity';
+import { deviceGoogle } from '@/lib/oauth/device-google';
 import { BUNDLED_RATES } from '@/lib/rates/bundled-rates';
 import { deviceKeychain } from '@/lib/secrets/device-keychain';
 import { deviceDisk } from '@/lib/storage/device-disk';
@@ -20,9 +21,12 @@ export const deviceEdges: Edges = {
   newId: randomUUID,
   bundledRates: BUNDLED_RATES,
   rateAddress: typeof rateAddress === 'string' ? rateAddress : null,
+  google: deviceGoogle,
   async transport(request) {
     // Saved figures are drawn before the HTTP library is needed.
     const library = await import('@/lib/http/axios-transport').catch(() => null);
-    return library?.sendWithAxios(request, Platform.OS === 'web' ? 'browser' : 'phone') ?? 'unreachable';
+    return (
+      library?.sendWithAxios(request, Platform.OS === 'web' ? 'browser' : 'phone') ?? 'unreachable'
+    );
   },
 };

@@ -3,6 +3,8 @@ import type { QueryClient } from '@tanstack/query-core';
 import type { Clock } from '@/lib/clock/clock';
 import type { Transport } from '@/lib/http/transport';
 import type { Connectivity } from '@/lib/network/connectivity';
+import type { AccessTokens } from '@/lib/oauth/access-tokens';
+import type { GoogleClient } from '@/lib/oauth/google-client';
 import type { RateTable } from '@/lib/rates/rate-table';
 import type { Keychain } from '@/lib/secrets/keychain';
 import type { Vault } from '@/lib/secrets/vault';
@@ -20,12 +22,15 @@ export interface Edges {
   readonly bundledRates: RateTable;
   /** Where the publisher serves a newer rate table, if anywhere. */
   readonly rateAddress: string | null;
+  /** Null on the web, and in a build with no Google client id. */
+  readonly google: GoogleClient | null;
 }
 
 /** What workflows are built on. */
 export interface Core extends Edges {
   readonly repository: Repository;
   readonly vault: Vault;
+  readonly accessTokens: AccessTokens;
   /** Tracks work in progress. It holds no saved data. */
   readonly queries: QueryClient;
 }

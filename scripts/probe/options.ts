@@ -11,6 +11,7 @@ import { type CurrencyCode, isCurrency } from '@/lib/money/currencies';
 import { defaultCurrency } from '@/lib/money/default-currency';
 import { type RateTable, rateTableSchema } from '@/lib/rates/rate-table';
 import { SOURCE_TYPES, type SourceType } from '@/lib/sources/kit/adapter';
+import { providerOf } from '@/lib/sources/registry';
 
 export const USAGE = `Runs one sync, prints its figures and stores nothing.
 
@@ -31,6 +32,7 @@ export class UsageError extends Error {}
 export interface ProbeOptions {
   readonly type: SourceType;
   readonly secret: string;
+  readonly googleClientId: string | null;
   readonly account: string;
   readonly currency: CurrencyCode;
   readonly now: Instant | null;
@@ -47,6 +49,14 @@ function readType([name = '', ...extra]: string[]): SourceType {
   if (!type) throw new UsageError(`Name one source type: ${SOURCE_TYPES.join(', ')}.`);
   if (extra.length > 0) throw new UsageError('Give only the type; the key goes in SOURCE_SECRET.');
   return type;
+}
+
+function readGoogleClientId(type: SourceType): string | null {
+  if (providerOf(type).auth.kind !== 'oauthRefresh') return null;
+  const id = process.env.GOOGLE_CLIENT_ID?.trim();
+  if (!id)
+    throw new UsageError('Put the client ID that the refresh token is for in GOOGLE_CLIENT_ID.');
+  return id;
 }
 
 function readCurrency(text: string | undefined, locale: string): CurrencyCode {
@@ -117,6 +127,7 @@ export function readOptions(args: string[]): ProbeOptions {
   return {
     type,
     secret,
+    googleClientId: readGoogleClientId(type),
     account: account ?? '',
     currency: readCurrency(currency, locale),
     now: now === undefined ? null : readNow(now),

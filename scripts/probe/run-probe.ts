@@ -27,6 +27,7 @@ async function syncOnce(options: ProbeOptions): Promise<Overview> {
     newId: randomUUID,
     bundledRates: options.rates,
     rateAddress: null,
+    google: options.googleClientId ? { id: options.googleClientId, signIn: null } : null,
   });
   await runtime.open();
   await runtime.setDisplayCurrency(options.currency);

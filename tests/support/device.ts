@@ -5,6 +5,8 @@ import type { Edges } from '@/lib/runtime/edges';
 import { memoryKeychain } from '@/lib/secrets/keychain';
 import { memoryDisk } from '@/lib/storage/disk';
 
+import { fakeGoogleClient } from '../fakes/google-token';
+
 interface DeviceOptions {
   transport: Transport;
   now?: string;
@@ -15,10 +17,14 @@ interface DeviceOptions {
 /** A phone's edges in memory. Its fields can be changed at any time, and outlive a launch. */
 export function createDevice(options: DeviceOptions) {
   let ids = 0;
+  const openedPages: string[] = [];
   const device = {
     now: Date.parse(options.now ?? '2027-01-06T12:00:00Z'),
     timeZone: options.timeZone ?? 'UTC',
     isOnline: true,
+    google: fakeGoogleClient((url) => openedPages.push(url)) as Edges['google'],
+    /** Each address that the app opened in the browser. */
+    openedPages,
     transport: options.transport,
     stored: new Map<string, string>(),
     keychainItems: new Map<string, string>(),
@@ -43,6 +49,7 @@ export function createDevice(options: DeviceOptions) {
         newId: () => `id-${(ids += 1)}`,
         bundledRates: options.rates ?? { base: 'USD', rates: {} },
         rateAddress: null,
+        google: device.google,
         ...overrides,
       });
       await runtime.open();

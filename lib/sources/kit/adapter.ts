@@ -58,8 +58,11 @@ export interface Credential {
 }
 
 export interface AdapterContext extends Credential {
+  /** For a Google source, it sends the access token itself. */
   readonly http: HttpClient;
+  /** The secret, and each access token sent for it so far. For `quoteSafely`. */
+  secrets(): readonly string[];
   readonly now: Instant;
-  /** The account as the last sync left it. Null while testing new credentials. */
+  /** The account as the last sync left it. Null where it is to be read afresh. */
   readonly known: Account | null;
 }

@@ -1,7 +1,7 @@
-import type { Service } from '@/lib/http/client';
+import type { HttpClient, Service } from '@/lib/http/client';
 import type { Tint } from '@/lib/theme/tokens';
 
-import type { AdapterContext, SourceAdapter, SourceType } from './adapter';
+import type { Account, AdapterContext, SourceAdapter, SourceType } from './adapter';
 
 export type ProviderIcon = 'phone' | 'globe' | 'store' | 'repeat' | 'card' | 'briefcase';
 
@@ -24,12 +24,20 @@ export interface KeyAuth {
   readonly account?: CredentialField;
 }
 
+/** The accounts that a sign-in can read. */
+export interface AccountDirectory {
+  list(http: HttpClient): Promise<Account[]>;
+  /** Also finds an account that the list leaves out. */
+  get(http: HttpClient, ref: string): Promise<Account>;
+}
+
 export interface GoogleAuth {
   readonly kind: 'oauthRefresh';
   readonly scope: string;
   readonly help: string;
   /** Typed only in the probe: the app lists the accounts that the sign-in can read. */
   readonly account: CredentialField;
+  readonly accounts: AccountDirectory;
 }
 
 /** Everything that the app knows about a provider. Forms and screens are drawn from it. */
