@@ -20,6 +20,8 @@ export interface HttpRequest {
   /** Every form in which a credential is in this request. None can reach an error. */
   readonly secrets?: readonly string[];
   readonly timeoutMs?: number;
+  /** For a part that a sync can do without, and so should not wait for. */
+  readonly skipsRetries?: boolean;
 }
 
 export interface HttpClient {
@@ -90,7 +92,8 @@ export function createHttpClient(
 
   return {
     async json(request, schema) {
-      const body = await withRetries(() => send(request), clock, signal);
+      const attempt = (): Promise<unknown> => send(request);
+      const body = await (request.skipsRetries ? attempt() : withRetries(attempt, clock, signal));
       const parsed = v.safeParse(schema, body, { abortEarly: true });
       if (parsed.success) return parsed.output;
       // The issue's own message would quote the reply.

@@ -18,7 +18,7 @@ export interface Complaint {
 }
 
 /** A far-off time must not silence a source for good. */
-const LONGEST_PAUSE = DAY;
+export const LONGEST_PAUSE = DAY;
 
 function kindOfStatus(status: number): NonNullable<Complaint['kind']> {
   if (status === 401 || status === 403) return 'rejected';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parseInstant } from '@/lib/calendar/instant';
+import { parseInstant, SECOND } from '@/lib/calendar/instant';
 import { parseDecimal } from '@/lib/money/ratio';
 
 /** A JSON number or decimal string, read exactly. */
@@ -15,6 +15,17 @@ export const instantField = v.pipe(
   v.string(),
   v.transform(parseInstant),
   v.nonNullable(v.nullable(v.number()))
+);
+
+/** As seconds this is the year 5138, and as milliseconds 1973. */
+const FEWEST_MILLISECONDS = 1e11;
+
+/** A Unix time. Providers' references and replies disagree on the unit, so its size decides. */
+export const unixTimeField = v.pipe(
+  v.number(),
+  v.minValue(0),
+  v.transform((time) => Math.floor(time < FEWEST_MILLISECONDS ? time * SECOND : time)),
+  v.maxValue(FEWEST_MILLISECONDS * SECOND)
 );
 
 /** An id, which providers send as text or as a number. */
