@@ -39,7 +39,7 @@ export interface FakeStore {
   invoices?: Row[];
 }
 
-function error(status: number, title: string, detail: string) {
+export function lemonSqueezyError(status: number, title: string, detail: string) {
   return json(
     { jsonapi: { version: '1.0' }, errors: [{ detail, status: `${status}`, title }] },
     status
@@ -75,7 +75,7 @@ function page(type: string, rows: Row[], url: URL) {
 export function fakeLemonSqueezy(stores: FakeStore[]): FakeApi {
   return ({ url, headers }) => {
     const visible = stores.filter(({ key }) => headers.authorization === `Bearer ${key}`);
-    if (visible.length === 0) return error(401, 'Unauthorized', 'Unauthenticated.');
+    if (visible.length === 0) return lemonSqueezyError(401, 'Unauthorized', 'Unauthenticated.');
     const [, , resource, id = url.searchParams.get('filter[store_id]')] = url.pathname.split('/');
     const store = visible.find((it) => it.id === id);
     if (store && resource === 'stores') {
@@ -86,6 +86,6 @@ export function fakeLemonSqueezy(stores: FakeStore[]): FakeApi {
     if (store && resource === 'subscription-invoices') {
       return page(resource, store.invoices ?? [], url);
     }
-    return error(404, 'Not Found', 'The related resource does not exist.');
+    return lemonSqueezyError(404, 'Not Found', 'The related resource does not exist.');
   };
 }
