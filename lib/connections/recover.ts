@@ -1,3 +1,4 @@
+import { dropExpiredSignIn } from '@/lib/oauth/pending';
 import type { Core } from '@/lib/runtime/edges';
 import type { Writer } from '@/lib/storage/repository';
 import { damagedSourceCount } from '@/lib/storage/saved';
@@ -17,6 +18,7 @@ export async function recover(core: Core, writer: Writer): Promise<void> {
     await vault.settle(saved.sources);
     await vault.removeOrphans(saved.sources);
   }
+  await dropExpiredSignIn(core);
   for (const source of saved.sources) {
     if (source.connection.mode !== 'sample' && !(await vault.read(source))) {
       writer.showSource(withFault(source, keyMissing(source)));
