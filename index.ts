@@ -1,1 +1,3 @@
+import './lib/background/background-sync';
+
 import 'expo-router/entry';

@@ -1,6 +1,10 @@
 import type { Period } from '@/lib/calendar/periods';
 import type { MoneyMode } from '@/lib/connections/connection';
+import type { CurrencyCode } from '@/lib/money/currencies';
+import { formatMoney } from '@/lib/money/format';
 import { SKIP_REASONS, type SkipReason, type SyncReport } from '@/lib/sources/kit/adapter';
+import type { Figure } from '@/lib/totals/figure';
+import type { Sum } from '@/lib/totals/sum';
 
 /** Stands for a figure that is not known. */
 export const DASH = '—';
@@ -36,4 +40,24 @@ export function describeSkipped({ skipped }: SyncReport): string | null {
     return `${plural(skipped[reason], 'row')} ${SKIP_WORDS[reason]}`;
   });
   return parts.length > 0 ? `Skipped, and not counted: ${parts.join(', ')}.` : null;
+}
+
+export function figureText(figure: Figure, currency: CurrencyCode, locale: string): string {
+  return figure.isKnown ? formatMoney(figure.minor, currency, locale) : DASH;
+}
+
+export function notConvertedText({ notConverted }: Pick<Sum, 'notConverted'>): string | null {
+  if (notConverted.length === 0) return null;
+  const names =
+    notConverted.length > 3 ? `${notConverted.length} currencies` : notConverted.join(', ');
+  return `${names} not converted`;
+}
+
+/** Why a figure is not the whole truth, in a few words. Null where it is. */
+export function caveatOf(figure: Figure, unreadableSources = 0): string | null {
+  if (!figure.isKnown) return figure.waitingFor.length > 0 ? 'Not synced yet' : null;
+  const isIncomplete = figure.waitingFor.length + unreadableSources > 0;
+  return (
+    [isIncomplete && 'Incomplete', notConvertedText(figure)].filter(Boolean).join(' · ') || null
+  );
 }

@@ -1,0 +1,23 @@
+import '@/global.css';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { AppFrame } from '@/components/layout/AppFrame';
+import { RootNavigator } from '@/components/layout/RootNavigator';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { runtime } from '@/lib/runtime/app-runtime';
+
+// A link to any other screen opens with the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  useAppLifecycle();
+  return (
+    <QueryClientProvider client={runtime.core.queries}>
+      <AppFrame>
+        <RootNavigator />
+      </AppFrame>
+    </QueryClientProvider>
+  );
+}

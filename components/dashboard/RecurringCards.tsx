@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Caveat } from '@/components/ui/Caveat';
+import { FigureCell } from '@/components/ui/FigureCell';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/useMoment';
+import { formatDay } from '@/lib/calendar/format';
+import { formatCount, formatMoney } from '@/lib/money/format';
+import type { Overview } from '@/lib/overview/overview';
+import { DASH, notConvertedText } from '@/lib/overview/wording';
+import { changeBetween } from '@/lib/totals/trends';
+
+import { ChangeBadge, MoneyChange } from './ChangeBadge';
+
+interface RecurringCardsProps {
+  overview: Overview;
+}
+
+export function RecurringCards({ overview }: RecurringCardsProps): ReactElement {
+  const locale = useLocale();
+  const { currency } = overview.view;
+  const { isKnown, mrr, subscribers, earlier } = overview.totals.recurring;
+  const since = earlier ? `since ${formatDay(earlier.day, locale)}` : '';
+  const gained = subscribers - (earlier?.subscribers ?? subscribers);
+  const isConverted = mrr.notConverted.length + (earlier?.mrr.notConverted.length ?? 0) === 0;
+  const noSource = !isKnown && (
+    <Text variant="caption" tone="muted">
+      Needs a subscription source
+    </Text>
+  );
+
+  return (
+    <View className="flex-row gap-3">
+      <Card className="flex-1">
+        <FigureCell
+          label="MRR"
+          text={isKnown ? formatMoney(mrr.minor, currency, locale) : DASH}
+          testID="total-mrr">
+          {noSource}
+          <Caveat text={notConvertedText(mrr)} />
+          {earlier && isConverted && (
+            <MoneyChange
+              change={changeBetween(earlier.mrr, mrr)}
+              currency={currency}
+              against={since}
+            />
+          )}
+        </FigureCell>
+      </Card>
+      <Card className="flex-1">
+        <FigureCell
+          label="Subscribers"
+          text={isKnown ? formatCount(subscribers, locale) : DASH}
+          testID="total-subscribers">
+          {noSource}
+          {earlier && (
+            <ChangeBadge
+              direction={gained}
+              size={formatCount(Math.abs(gained), locale)}
+              against={since}
+            />
+          )}
+        </FigureCell>
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+import { runtime } from '@/lib/runtime/app-runtime';
+
+const TASK = 'sync';
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+// It is defined as the bundle loads: the system drops a task that fires while undefined.
+defineTask(TASK, async () => {
+  await runtime.wake();
+  return BackgroundTaskResult.Success;
+});
+
+/** Asks the system to run the sync now and then. The system decides when, and whether. */
+export function scheduleBackgroundSync(): Promise<void> {
+  return registerTaskAsync(TASK, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+}
