@@ -7,7 +7,7 @@ const [untransformed, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
-  setupFiles: ['<rootDir>/tests/screens/setup.ts'],
+  setupFiles: ['<rootDir>/tests/screens/setup.ts', '<rootDir>/tests/screens/edges.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   // Jest runs CommonJS, where import() has to become a require().
