@@ -7,7 +7,9 @@ export type Host = 'phone' | 'browser' | 'node';
 /** XHR follows redirects whatever it is told, so where it ended up is checked afterwards. */
 function leftItsHost(reply: AxiosResponse<string>, url: string): boolean {
   const landed: unknown = reply.request?.responseURL;
-  return typeof landed === 'string' && landed !== '' && new URL(landed).host !== new URL(url).host;
+  return (
+    typeof landed === 'string' && landed !== '' && new URL(landed).origin !== new URL(url).origin
+  );
 }
 
 export async function sendWithAxios(

@@ -45,6 +45,11 @@ export function tooManyRecords(name: string): Fault {
   return new Fault('tooLarge', `${name} has more than 100,000 records for one sync, the limit.`);
 }
 
+/** When no row fits, the shape has changed, and that must not read as zero. */
+export function noRowFits(name: string): Fault {
+  return badReply(name, 'none of its rows has the expected shape');
+}
+
 /** `span` is exactly what was asked for. It is what the sync will replace. */
 export function createBatch(name: string, account: Account, span: Span): BatchBuilder {
   const { timeZone } = account;
@@ -101,10 +106,7 @@ export function createBatch(name: string, account: Account, span: Span): BatchBu
       if (warnings.size < MAX_WARNINGS) warnings.add(text);
     },
     finish({ isTest = false, mayHoldAds = false } = {}) {
-      // When no row fits, the shape has changed, and that must not read as zero.
-      if (skipped.unreadable > 0 && rowsUnderstood === 0) {
-        throw badReply(name, 'none of its rows has the expected shape');
-      }
+      if (skipped.unreadable > 0 && rowsUnderstood === 0) throw noRowFits(name);
       const report = { skipped, warnings: [...warnings], mayHoldAds };
       return { account, timeZone, span, entries, refundTotals, isTest, report };
     },

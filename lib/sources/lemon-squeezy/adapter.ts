@@ -6,11 +6,11 @@ import type { HttpRequest } from '@/lib/http/client';
 import { isCurrency } from '@/lib/money/currencies';
 
 import type { Account, AdapterContext, EntryBatch, SourceAdapter } from '../kit/adapter';
-import { createBatch } from '../kit/batch';
+import { createBatch, noRowFits } from '../kit/batch';
 import { readPages } from '../kit/paging';
 import { openSpan } from '../kit/window';
 import { bookPayment, type List } from './booking';
-import { listReply, paymentRow, storeReply } from './replies';
+import { type ListedRow, listReply, paymentRow, storeReply } from './replies';
 
 export const NAME = 'Lemon Squeezy';
 export const HOST = 'api.lemonsqueezy.com';
@@ -47,8 +47,20 @@ export function createAdapter({ http, secret, accountRef }: AdapterContext): Sou
 
   async function fetchEntries(since: Instant): Promise<EntryBatch> {
     const batch = createBatch(NAME, await fetchStore(), openSpan(since));
-    const booked = new Set<string>();
+    const taken = new Map<string, Instant | null>();
     let isTest = false;
+
+    /** Books a row once, though the refund filters list it again. Gives its time, if readable. */
+    function takeRow(list: List, { id, attributes }: ListedRow): Instant | null {
+      const earlier = taken.get(list + id);
+      if (earlier !== undefined) return earlier;
+      const payment = batch.read(paymentRow, attributes);
+      taken.set(list + id, payment?.created_at ?? null);
+      if (!payment) return null;
+      isTest ||= payment.test_mode === true;
+      bookPayment(batch, { list, id, since }, payment);
+      return payment.created_at;
+    }
 
     /** Lists are newest first, with no date filter. Gives how far back it got, if not to the end. */
     async function readList(list: List, filter: Filter = {}): Promise<Instant | null> {
@@ -69,15 +81,10 @@ export function createAdapter({ http, secret, accountRef }: AdapterContext): Sou
         idOf: (row) => row.id,
         visit(rows) {
           if (oldest < since) pagesPast += 1;
-          for (const { id, attributes } of rows) {
-            const payment = batch.read(paymentRow, attributes);
-            if (!payment) continue;
-            oldest = payment.created_at;
-            isTest ||= payment.test_mode === true;
-            if (booked.size < booked.add(list + id).size) {
-              bookPayment(batch, { list, id, since }, payment);
-            }
-          }
+          const times = rows.flatMap((row) => takeRow(list, row) ?? []);
+          // The other list's good rows must not let this one read as zero.
+          if (rows.length > 1 && times.length === 0) throw noRowFits(NAME);
+          oldest = times.pop() ?? oldest;
           return pagesPast >= PAGES_PAST_WINDOW ? 'stop' : undefined;
         },
       });

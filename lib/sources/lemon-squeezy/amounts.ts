@@ -1,4 +1,4 @@
-import { exponentOf, isCurrency } from '@/lib/money/currencies';
+import { exponentOf } from '@/lib/money/currencies';
 import {
   absolute,
   divide,
@@ -49,7 +49,7 @@ export function amountsOf(payment: Payment): PaymentAmounts | null {
   const currency = payment.currency.toUpperCase();
   const refunded = refundedHundredths(payment);
   const native = inMajorUnits(currency, total, refunded);
-  if (currency === 'USD' || !isCurrency(currency) || total.numerator === 0n) return native;
+  if (currency === 'USD' || total.numerator === 0n) return native;
   if (!totalUsd || !rate) return exponentOf(currency) === 2 ? native : null;
   if (isNear(multiply(total, rate), totalUsd)) return native;
   const refundedUsd = payment.refunded_amount_usd?.numerator

@@ -1,4 +1,5 @@
 import type { Instant } from '@/lib/calendar/instant';
+import { isCurrency } from '@/lib/money/currencies';
 import { isLess } from '@/lib/money/ratio';
 
 import type { BatchBuilder } from '../kit/batch';
@@ -29,9 +30,13 @@ export function bookPayment(
   const isUnderstood =
     PAID.includes(payment.status) &&
     (!isInvoice || LATER_PAYMENTS.includes(payment.billing_reason ?? ''));
-  const amounts = isUnderstood ? amountsOf(payment) : null;
+  const hasKnownCurrency = isCurrency(payment.currency.toUpperCase());
+  const amounts = isUnderstood && hasKnownCurrency ? amountsOf(payment) : null;
   if (!amounts) {
-    if (touchesWindow) batch.skip(isUnderstood ? 'unreadable' : 'status');
+    const reason = !isUnderstood ? 'status' : hasKnownCurrency ? 'unreadable' : 'currency';
+    if (touchesWindow) batch.skip(reason);
+    // The sale leaves the window with its row, so a refund booked earlier must not stay behind.
+    if (payment.created_at >= since) batch.setRefundTotal(ref, null);
     return;
   }
 
@@ -41,7 +46,8 @@ export function bookPayment(
   }
   const kind = isInvoice ? 'subscription' : 'sale';
   batch.add({ at: payment.created_at, amount: paid, currency, kind });
-  const isFinal = !isLess(refunded, paid);
+  // Any later edit moves `updated_at`, so a refund dated by it has to be remembered.
+  const isFinal = !isLess(refunded, paid) && typeof payment.refunded_at === 'number';
   const refund = { amount: refunded, currency, at: changedAt, isFinal };
   batch.setRefundTotal(ref, refunded.numerator > 0n ? refund : null);
 }

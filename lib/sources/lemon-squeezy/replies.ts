@@ -6,7 +6,7 @@ import { decimalField, idField, instantField, shaped } from '../kit/fields';
 
 export const storeReply = v.object({
   data: v.object({
-    attributes: v.object({ name: v.optional(v.string(), ''), currency: v.nullish(v.string()) }),
+    attributes: v.object({ name: v.nullish(v.string(), ''), currency: v.nullish(v.string()) }),
   }),
 });
 
@@ -15,6 +15,8 @@ export const listReply = v.object({
   links: v.nullish(v.object({ next: v.nullish(v.string()) })),
   meta: v.nullish(v.object({ page: v.nullish(v.object({ lastPage: v.nullish(v.number()) })) })),
 });
+
+export type ListedRow = v.InferOutput<typeof listReply>['data'][number];
 
 /** Orders and subscription invoices share these. Amounts are hundredths, and may be fractional. */
 export const paymentRow = v.object({
