@@ -38,7 +38,7 @@ function measuresOf(project: FakeProject, chart = ''): ByDay<(day: string) => nu
   const churn = (day: string) => project.churn?.[day] ?? { actives: 0, lost: 0 };
   const charts: Record<string, ReturnType<typeof measuresOf>> = {
     revenue: { Transactions: () => 7, Revenue: (day) => project.revenue?.[day] ?? 0 },
-    ad_revenue: { 'Ad Revenue': (day) => project.adRevenue?.[day] ?? 0 },
+    ad_revenue: { Clicks: () => 40, Revenue: (day) => project.adRevenue?.[day] ?? 0 },
     churn: {
       Actives: (day) => churn(day).actives,
       'Churned Actives': (day) => churn(day).lost,

@@ -12,7 +12,7 @@ export interface AdIncome {
 }
 
 export function adIncomeOf(chart: Chart, days: DayRange): AdIncome {
-  const series = seriesOf(chart, ['Ad Revenue', 'Revenue'], days);
+  const series = seriesOf(chart, ['Revenue', 'Ad Revenue'], days);
   return { currency: chart.yaxis_currency, byDay: wholeSeries(series, decimalField) };
 }
 

@@ -2,6 +2,7 @@ import type { DayRange } from '@/lib/calendar/day';
 import { type Instant, SECOND } from '@/lib/calendar/instant';
 import { spanOf } from '@/lib/calendar/zone';
 import type { HttpRequest } from '@/lib/http/client';
+import { quoteSafely } from '@/lib/http/redact';
 
 import type { AdapterContext, EntryBatch, SourceAdapter } from '../kit/adapter';
 import { createBatch } from '../kit/batch';
@@ -31,13 +32,14 @@ const LOOKUPS_AT_ONCE = 3;
 
 export function createAdapter({ http, secret, now, known }: AdapterContext): SourceAdapter {
   const basic = btoa(`${secret}:`);
+  const secrets = [secret, basic];
 
   function request(path: string, query?: HttpRequest['query']): HttpRequest {
     return {
       url: `https://${HOST}/v1/${path}`,
       query,
       headers: { Authorization: `Basic ${basic}`, 'Accept-Language': 'en-US' },
-      secrets: [secret, basic],
+      secrets,
     };
   }
 
@@ -78,7 +80,7 @@ export function createAdapter({ http, secret, now, known }: AdapterContext): Sou
     const listed = await fetchRows(days);
     const { account, warning } = merchantOf(listed, known);
     const batch = createBatch(NAME, account, { from: since, to: spanOf(days, ZONE).to });
-    if (warning) batch.warn(warning);
+    if (warning) batch.warn(quoteSafely(warning, secrets));
 
     const byPayment = new Map<string, Transaction[]>();
     for (const item of listed) {
