@@ -46,12 +46,14 @@ const MICRO = powerOfTen(-6);
 
 /** A metric with no value is left out of its row, and means zero. */
 export const reportRow = v.pipe(
-  v.object({
+  v.looseObject({
     dimensionValues: v.object({ DATE: v.object({ value: dayField }) }),
     metricValues: v.optional(
       v.object({ ESTIMATED_EARNINGS: v.optional(v.object({ microsValue: decimalField })) })
     ),
   }),
+  // With no metrics but something else in their place, the amount may have been renamed.
+  v.check((row) => row.metricValues !== undefined || Object.keys(row).length === 1),
   v.transform(({ dimensionValues, metricValues }) => ({
     date: dimensionValues.DATE.value,
     amount: multiply(metricValues?.ESTIMATED_EARNINGS?.microsValue ?? wholeRatio(0), MICRO),

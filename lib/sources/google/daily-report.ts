@@ -42,8 +42,9 @@ export function bookReport(
   { days, currency, rows, rowSchema, warnings }: DailyReport,
   secrets: readonly string[]
 ): EntryBatch {
-  if (!currency && rows.length > 0) throw badReply(name, 'it names no currency');
   const code = currency?.toUpperCase() ?? '';
+  // Every row is in this currency, so skipping them would replace the window with zero.
+  if (rows.length > 0 && !isCurrency(code)) throw badReply(name, 'its currency is not known');
   const described = { ...account, currency: isCurrency(code) ? code : null };
   const batch = createBatch(name, described, spanOf(days, account.timeZone));
   for (const row of rows) {
