@@ -1,5 +1,10 @@
 import Constants from 'expo-constants';
-import { CryptoDigestAlgorithm, digest, getRandomBytesAsync } from 'expo-crypto';
+import {
+  CryptoDigestAlgorithm,
+  CryptoEncoding,
+  digestStringAsync,
+  getRandomBytesAsync,
+} from 'expo-crypto';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -17,7 +22,8 @@ function configuredClient(): GoogleClient | null {
       redirectUri: `${appId}:/${REDIRECT_PATH}`,
       openBrowser: async (url) => void (await openURL(url)),
       randomBytes: getRandomBytesAsync,
-      sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
+      sha256Base64: (text) =>
+        digestStringAsync(CryptoDigestAlgorithm.SHA256, text, { encoding: CryptoEncoding.BASE64 }),
     },
   };
 }

@@ -3,7 +3,7 @@ export interface SignInEdges {
   readonly redirectUri: string;
   openBrowser(url: string): Promise<void>;
   randomBytes(count: number): Promise<Uint8Array>;
-  sha256(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array>;
+  sha256Base64(text: string): Promise<string>;
 }
 
 /** The publisher's OAuth client. Its id is public, and a phone's client has no secret. */

@@ -25,6 +25,9 @@ export interface SignIn {
   choose(accountRef: string): Promise<void>;
   /** For a label that was changed after the start. */
   relabel(label: string): void;
+  /** Stops what is under way. A link that comes later can still resume the sign-in. */
+  leave(): void;
+  /** Stops it, and voids its link. */
   cancel(): Promise<void>;
 }
 
@@ -58,6 +61,12 @@ export function createSignIn(runtime: Runtime): SignIn {
     const attempt = (latest = { target, control: new AbortController() });
     show(attempt, { step });
     return attempt;
+  }
+
+  function leave(): void {
+    latest?.control.abort();
+    latest = null;
+    show(null, IDLE);
   }
 
   function fail(attempt: Attempt, error: unknown): void {
@@ -120,11 +129,9 @@ export function createSignIn(runtime: Runtime): SignIn {
     relabel(label) {
       if (latest) latest.target = { ...latest.target, label };
     },
+    leave,
     async cancel() {
-      if (!latest) return;
-      latest.control.abort();
-      latest = null;
-      show(null, IDLE);
+      leave();
       // An item that cannot be removed now expires by itself.
       await dropPending(core).catch(() => undefined);
     },

@@ -17,7 +17,7 @@ export function fakeGoogleClient(onOpen: (url: string) => unknown): GoogleClient
       redirectUri: REDIRECT_URI,
       openBrowser: async (url) => void onOpen(url),
       randomBytes: async (count) => randomBytes(count),
-      sha256: async (bytes) => createHash('sha256').update(bytes).digest(),
+      sha256Base64: async (text) => createHash('sha256').update(text).digest('base64'),
     },
   };
 }
@@ -44,13 +44,16 @@ function oauthError(status: number, error: string, description: string) {
 const newToken = (prefix: string) => prefix + randomBytes(24).toString('base64url');
 
 /** Google's consent page and token endpoint, and the check of a token that its APIs make. */
-export function fakeGoogleTokens(refreshTokens: Record<string, FakeGrant> = {}) {
+export function fakeGoogleTokens(
+  refreshTokens: Record<string, FakeGrant> = {},
+  newAccessToken = () => newToken('ya29.')
+) {
   const grants = new Map(Object.entries(refreshTokens));
   const accessTokens = new Map<string, FakeGrant>();
   const codes = new Map<string, { asked: URLSearchParams; grant: FakeGrant; lastsFor?: number }>();
 
   function issue(grant: FakeGrant, more = {}) {
-    const token = newToken('ya29.');
+    const token = newAccessToken();
     accessTokens.set(token, grant);
     const scope = grant.scopes.join(' ');
     return json({ access_token: token, expires_in: 3599, scope, token_type: 'Bearer', ...more });
