@@ -1,4 +1,6 @@
 import type { Subject } from '../subject';
+import { adMobSubject } from './admob';
+import { adSenseSubject } from './adsense';
 import { freelancerSubject } from './freelancer';
 import { lemonSqueezySubject } from './lemon-squeezy';
 import { revenueCatSubject } from './revenuecat';
@@ -7,6 +9,8 @@ import { tossPaymentsSubject } from './toss-payments';
 export const SUBJECTS: readonly Subject[] = [
   lemonSqueezySubject,
   revenueCatSubject,
+  adMobSubject,
+  adSenseSubject,
   tossPaymentsSubject,
   freelancerSubject,
 ];
