@@ -59,11 +59,15 @@ export function RevenueCard({ overview }: RevenueCardProps): ReactElement {
       footer={
         isWhole &&
         monthEndMinor !== null && (
-          <View className="flex-row items-center justify-between gap-3 px-5 py-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5 py-3">
             <Text variant="label" tone="muted" className="shrink">
               Month-end estimate
             </Text>
-            <FittedText variant="label" numeric className="font-semibold" testID="month-end">
+            <FittedText
+              variant="label"
+              numeric
+              className="max-w-full font-semibold"
+              testID="month-end">
               {`≈ ${formatWholeMoney(monthEndMinor, currency, locale)}`}
             </FittedText>
           </View>

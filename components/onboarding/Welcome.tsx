@@ -19,7 +19,7 @@ export function Welcome(): ReactElement {
 
   return (
     <OnboardingStep
-      headline="All you earn, in one place."
+      headline={'All you earn,\nin one place.'}
       footer={
         <Button
           label="Continue"
@@ -41,7 +41,7 @@ export function Welcome(): ReactElement {
       <FeatureRow
         glyph={BadgeCheck}
         title="Figures you can trust"
-        text="Each one is right, or says plainly why it is not."
+        text="Every figure is right, or says plainly why it is not."
       />
       <RowGroup footer="You can change this later in Settings.">
         <CurrencyRow />

@@ -72,7 +72,8 @@ export function RateSheet({ currency }: RateSheetProps): ReactElement {
       />
       {form.doubt && <Callout tone="warning" text={form.doubt} />}
       <Button
-        variant="secondary"
+        variant="plain"
+        className="-my-2"
         glyph={ArrowLeftRight}
         label={`Enter ${form.from} for 1 ${form.to} instead`}
         onPress={form.swap}

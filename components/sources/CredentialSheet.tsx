@@ -39,7 +39,8 @@ export function CredentialSheet({
     form.hasSavedKey &&
     form.field('secret').value === '' &&
     form.field('accountRef').value === editing?.account.ref;
-  const canSubmit = auth?.kind === 'apiKey' || isRenaming;
+  // Beside Google's button, Save appears only once there is a new label to save.
+  const canSubmit = auth?.kind !== 'oauthRefresh' || (isRenaming && form.isDirty);
 
   return (
     <Sheet

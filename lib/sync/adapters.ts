@@ -46,7 +46,8 @@ export function sampleAdapter(core: Core, connection: Connection, status: number
     createStandIn(
       {
         name: providerOf(type).name,
-        entries: (since) => sampleEntries(type, { since, now, timeZone: account.timeZone }),
+        entries: (since) =>
+          sampleEntries(type, { since, now, startedAt: createdAt, timeZone: account.timeZone }),
         ...(type === 'subscriptionAnalytics' && { snapshot: () => sampleSnapshot(now, createdAt) }),
         status: () => status,
       },

@@ -1,4 +1,4 @@
-import { act } from 'expo-router/testing-library';
+import { act, fireEvent } from 'expo-router/testing-library';
 
 import { runtime } from '@/lib/runtime/app-runtime';
 
@@ -13,12 +13,18 @@ import {
   textOf,
   totals,
   type,
+  wait,
 } from './harness';
 import { KEY, openShop, SHOP_TOTALS, startWithShop } from './shop';
 
 /** What a screen reader hears with the field: its error, or else its help. */
 function noteOf(field: string) {
   return screen.getByTestId(`field-${field}`).props.accessibilityHint;
+}
+
+async function closeSheet() {
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await wait();
 }
 
 test('a key pasted with spaces and a store ID typed with # both work', async () => {
@@ -64,10 +70,10 @@ test('a 21st connection is refused', async () => {
 test('closing a form asks before it loses typed text', async () => {
   await onboard();
   await addSource('storefront', { secret: 'half a key' });
-  await press('scrim');
+  await closeSheet();
   await pressText('Keep editing');
   expect(screen.getByTestId('field-secret')).toHaveDisplayValue('half a key');
-  await press('scrim');
+  await closeSheet();
   await pressText('Discard');
   expect(screen).toHavePathname('/sources');
 });
