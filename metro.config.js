@@ -1,7 +1,13 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+
+// The web build inlines the app's configuration, and Metro's cache would keep the old one.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
+
+module.exports = withNativeWind(config, {
   input: './global.css',
   configPath: './tailwind.config.ts',
   inlineRem: 16,

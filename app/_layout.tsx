@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { RootNavigator } from '@/components/layout/RootNavigator';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { usePremiumCheck } from '@/hooks/usePremium';
 import { runtime } from '@/lib/runtime/app-runtime';
 
 // A link to any other screen opens with the tabs behind it.
@@ -13,6 +14,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
   useAppLifecycle();
+  usePremiumCheck();
   return (
     <QueryClientProvider client={runtime.core.queries}>
       <AppFrame>

@@ -24,6 +24,11 @@ export function RootNavigator(): ReactElement | null {
         <Stack.Screen name="source/[id]" />
         <Stack.Screen name="rates" />
         <Stack.Screen name="storage" />
+        <Stack.Screen name="watch" />
+        <Stack.Screen name="widgets" />
+        <Stack.Screen name="privacy" />
+        <Stack.Screen name="oauthredirect" options={SHEET_ROUTE} />
+        <Stack.Screen name="paywall" options={SHEET_ROUTE} />
         <Stack.Screen name="add-source" options={SHEET_ROUTE} />
         <Stack.Screen name="edit-source/[id]" options={SHEET_ROUTE} />
         <Stack.Screen name="rate/[currency]" options={SHEET_ROUTE} />

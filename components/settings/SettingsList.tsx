@@ -17,10 +17,11 @@ import { DeleteAllRow } from './DeleteAllRow';
 
 interface SettingsListProps {
   /** The groups that other parts of the app own. */
-  children?: ReactNode;
+  children: ReactNode;
+  privacyRow: ReactElement;
 }
 
-export function SettingsList({ children }: SettingsListProps): ReactElement {
+export function SettingsList({ children, privacyRow }: SettingsListProps): ReactElement {
   const router = useRouter();
   const hasDamage = useSaved(({ damaged }) => damaged.length > 0);
 
@@ -38,6 +39,7 @@ export function SettingsList({ children }: SettingsListProps): ReactElement {
       </RowGroup>
       {children}
       <RowGroup title="Your data">
+        {privacyRow}
         <Row
           leading={<IconDisc glyph={HardDrive} />}
           title="Storage"

@@ -1,6 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { checkPremium } from '@/lib/billing/premium';
+import { billing } from '@/lib/runtime/app-billing';
 import { runtime } from '@/lib/runtime/app-runtime';
 
 const TASK = 'sync';
@@ -8,7 +10,10 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 
 // It is defined as the bundle loads: the system drops a task that fires while undefined.
 defineTask(TASK, async () => {
-  await runtime.wake();
+  await Promise.all([
+    runtime.wake(),
+    runtime.open().then(() => checkPremium(runtime.core, billing)),
+  ]);
   return BackgroundTaskResult.Success;
 });
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { NO_PREMIUM, type Premium } from '@/lib/billing/premium-state';
 import type { CurrencyCode } from '@/lib/money/currencies';
 import type { OwnRate } from '@/lib/rates/rate-book';
 import { EMPTY_RATE_CACHE, type RateCache } from '@/lib/rates/rate-cache';
@@ -17,6 +18,7 @@ export interface Documents {
   readonly settings: Settings;
   readonly ownRates: readonly OwnRate[];
   readonly rateCache: RateCache;
+  readonly premium: Premium;
 }
 
 export type DocumentName = keyof Documents;
@@ -60,6 +62,17 @@ export const DOCUMENTS: { readonly [Name in DocumentName]: DocumentKind<Document
     }),
     initial: EMPTY_RATE_CACHE,
     isKept: false,
+  },
+  premium: {
+    title: 'Your premium status',
+    schema: v.object({
+      isActive: v.boolean(),
+      checkedAt: instantSchema,
+      seenAt: instantSchema,
+      unconfirmedFor: v.pipe(v.number(), v.minValue(0)),
+    }),
+    initial: NO_PREMIUM,
+    isKept: true,
   },
 };
 

@@ -9,7 +9,7 @@ import { sourceKey } from './source-record';
 /** Present while "Delete all data" is under way, so that the next launch can finish it. */
 const MARK = 'erasing';
 
-const ERASED_KEYS = [
+export const ERASED_KEYS = [
   ...SLOTS.map(sourceKey),
   ...DOCUMENT_NAMES.filter((name) => !DOCUMENTS[name].isKept),
 ];
@@ -18,9 +18,12 @@ export async function isEraseUnfinished(disk: Disk): Promise<boolean> {
   return (await readRecord(disk, MARK, Boolean)).state === 'read';
 }
 
-export async function beginErase(disk: Disk): Promise<void> {
-  // Full storage must not stop the one action that frees it.
-  await writeRecord(disk, MARK, true).catch(() => undefined);
+/** False where there is no room for the mark. */
+export function beginErase(disk: Disk): Promise<boolean> {
+  return writeRecord(disk, MARK, true).then(
+    () => true,
+    () => false
+  );
 }
 
 export async function finishErase(disk: Disk): Promise<void> {

@@ -35,6 +35,12 @@ export async function readRecord<T>(
   }
 }
 
+/** Data that would not read back must not take the place of data that does. */
+export function requireReadable<T>(schema: v.GenericSchema, data: T): T {
+  if (v.is(schema, data)) return data;
+  throw new Fault('unexpected', 'Could not save: the data is not valid. Nothing was changed.');
+}
+
 function storageFault(): never {
   throw new Fault('storage', 'Could not save: storage may be full. Free some space and try again.');
 }

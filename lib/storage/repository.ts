@@ -3,8 +3,8 @@ import { Fault } from '@/lib/faults/fault';
 
 import type { Disk } from './disk';
 import { type DocumentName, DOCUMENTS, type Documents, isDocumentName } from './documents';
-import { afterErase, beginErase, finishErase, isEraseUnfinished } from './erase';
-import { removeRecord, writeRecord } from './record';
+import { afterErase, beginErase, ERASED_KEYS, finishErase, isEraseUnfinished } from './erase';
+import { removeRecord, requireReadable, writeRecord } from './record';
 import { inOrderOfCreation, NOTHING_SAVED, readSaved, type Saved } from './saved';
 import { encodeSource, sourceKey } from './source-record';
 
@@ -15,6 +15,8 @@ export interface Writer {
   /** Publishes without writing: for an error that must show even when it cannot be saved. */
   showSource(source: Source): void;
   put<Name extends DocumentName>(name: Name, value: Documents[Name]): Promise<void>;
+  /** Publishes without writing: for a choice that must hold even when it cannot be saved. */
+  show<Name extends DocumentName>(name: Name, value: Documents[Name]): void;
   /** Removes a source's record or a document, damaged or not. */
   remove(key: string): Promise<void>;
   eraseAll(): Promise<void>;
@@ -70,9 +72,10 @@ export function createRepository(disk: Disk): Repository {
     },
     showSource,
     async put(name, value) {
-      await write(name, value);
+      await write(name, requireReadable(DOCUMENTS[name].schema, value));
       publish({ [name]: value });
     },
+    show: (name, value) => publish({ [name]: value }),
     async remove(key) {
       await removeRecord(disk, key);
       publish({
@@ -83,7 +86,13 @@ export function createRepository(disk: Disk): Repository {
       });
     },
     async eraseAll() {
-      await beginErase(disk);
+      // Full storage must not stop the one action that frees it: records go until the mark fits.
+      const left = [...ERASED_KEYS];
+      while (!isErasing && !(await beginErase(disk))) {
+        const key = left.shift();
+        if (key === undefined) return;
+        await writer.remove(key);
+      }
       isErasing = true;
       publish(afterErase(saved));
       await completeErase();

@@ -1,4 +1,5 @@
 import { findSource, type Source, withConnection } from '@/lib/connections/connection';
+import { requireNoTwin } from '@/lib/connections/guards';
 import { Fault, toFault } from '@/lib/faults/fault';
 import { checkOnline } from '@/lib/network/online';
 import type { Core } from '@/lib/runtime/edges';
@@ -9,10 +10,11 @@ import { providerAdapter, sampleAdapter } from './adapters';
 import { type AdapterFactory, applyReading, takeReading } from './reading';
 
 export function keyMissing({ connection }: Source): Fault {
-  const cure = providerOf(connection.type).auth.kind === 'apiKey' ? 'Enter it' : 'Sign in';
   return new Fault(
     'keyMissing',
-    `The key is no longer on this device. A browser keeps it only until the page reloads. ${cure} again.`
+    providerOf(connection.type).auth.kind === 'apiKey'
+      ? 'The key is no longer on this device. Enter it again.'
+      : 'The sign-in is no longer on this device. Sign in again.'
   );
 }
 
@@ -49,7 +51,10 @@ export async function syncSource(
   try {
     const adapter = await adapterFor(core, started, sampleStatus);
     const reading = await takeReading(adapter, core.clock, signal);
-    await save((source, writer) => writer.putSource(applyReading(source, reading)));
+    await save((source, writer) => {
+      requireNoTwin(repository.current(), source.connection, reading.batch.account.ref);
+      return writer.putSource(applyReading(source, reading));
+    });
   } catch (error) {
     const fault = toFault(error);
     const mayBeOffline = ['unreachable', 'blockedByBrowser', 'timeout'].includes(fault.kind);

@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { globSync } from 'tinyglobby';
 
+import config from '@/app.config';
+
 const SOURCES = [
   '{app,assets,components,hooks,lib,modules,plugins,public,stores,scripts/build}/**',
   '{app,babel,metro,tailwind}.config.*',
@@ -18,7 +20,6 @@ export function fingerprintSources(root: string): string {
   for (const file of globSync(SOURCES, { cwd: root, ignore: NOT_SOURCES }).sort()) {
     hash.update(`${file}\0`).update(readFileSync(path.join(root, file)));
   }
-  // Expo writes these variables' values into the bundle.
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  return hash.update(JSON.stringify(settings.sort())).digest('hex');
+  // The configuration is written into the bundle, and comes from the environment.
+  return hash.update(JSON.stringify(config)).digest('hex');
 }
