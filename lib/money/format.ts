@@ -1,5 +1,14 @@
 import { type CurrencyCode, exponentOf } from './currencies';
-import { isLess, multiply, ONE, powerOfTen, type Ratio, round, wholeRatio } from './ratio';
+import {
+  absolute,
+  isLess,
+  multiply,
+  ONE,
+  powerOfTen,
+  type Ratio,
+  round,
+  wholeRatio,
+} from './ratio';
 
 /** Intl takes only doubles on phones, and a double holds 15 decimal digits for certain. */
 const LARGEST_EXACT = 999_999_999_999_999n;
@@ -52,17 +61,18 @@ export function formatWholeMoney(minor: bigint, currency: CurrencyCode, locale: 
   return write(round(major), 0, locale, currency);
 }
 
-/** At most three significant digits: $0.25, $950, $1.25K, ₩13.6M. */
+/** Under 100 it drops only zero cents: $12.04, $12. Then three digits: $950, $1.25K, ₩13.6M. */
 export function formatShortMoney(minor: bigint, currency: CurrencyCode, locale: string): string {
   const exponent = exponentOf(currency);
+  const unit = powerOfTen(exponent).numerator;
+  if (minor % unit !== 0n && minor < 100n * unit && minor > -100n * unit) {
+    return formatMoney(minor, currency, locale);
+  }
   for (const { suffix, zeros } of SHORT_UNITS) {
     for (let decimals = Math.min(2, exponent + zeros); decimals >= 0; decimals -= 1) {
       const digits = round(multiply(wholeRatio(minor), powerOfTen(decimals - exponent - zeros)));
       if (digits >= 1000n || digits <= -1000n) continue;
-      const keepsCents = zeros === 0 && decimals > 0 && digits % powerOfTen(decimals).numerator;
-      const text = keepsCents
-        ? formatMoney(minor, currency, locale)
-        : write(...withoutTrailingZeros(digits, decimals), locale, currency);
+      const text = write(...withoutTrailingZeros(digits, decimals), locale, currency);
       return text.replace(/\p{Nd}(?=\P{Nd}*$)/u, `$&${suffix}`);
     }
   }
@@ -75,7 +85,7 @@ export function formatCount(count: number, locale: string): string {
 
 /** `share` is a part of one: 1/8 gives 12.5%. From 100% the decimal is noise and is dropped. */
 export function formatPercent(share: Ratio, locale: string, decimals = 1): string {
-  const shown = isLess(multiply(share, share), ONE) ? decimals : 0;
+  const shown = isLess(absolute(share), ONE) ? decimals : 0;
   const digits = round(multiply(share, powerOfTen(2 + shown)));
   return `${write(...withoutTrailingZeros(digits, shown), locale)}%`;
 }

@@ -72,3 +72,25 @@ export function round({ numerator, denominator }: Ratio): bigint {
   const half = numerator < 0n ? -denominator : denominator;
   return (2n * numerator + half) / (2n * denominator);
 }
+
+/** Hermes refuses a BigInt over 65,536 bits, and comparing two sums triples their length. */
+const LONGEST_DENOMINATOR = powerOfTen(1200).numerator;
+
+function toDecimals(value: Ratio, decimals: number): Ratio {
+  const scale = powerOfTen(decimals);
+  return { numerator: round(multiply(value, scale)), denominator: scale.numerator };
+}
+
+/**
+ * Each unlike denominator lengthens a sum, so a very long one goes on at 80 decimals. Its last 20
+ * are then dropped, which keeps an exact half exact and so rounds as the whole fraction would.
+ */
+export function addAll(terms: readonly Ratio[]): Ratio {
+  let total = wholeRatio(0);
+  let isCut = false;
+  for (const term of terms) {
+    total = add(total, term);
+    if (total.denominator > LONGEST_DENOMINATOR) [total, isCut] = [toDecimals(total, 80), true];
+  }
+  return isCut ? toDecimals(total, 60) : total;
+}

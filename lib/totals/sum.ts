@@ -1,7 +1,7 @@
 import type { Day } from '@/lib/calendar/day';
 import { fineToMinor, type FineUnits } from '@/lib/money/amount';
 import type { CurrencyCode } from '@/lib/money/currencies';
-import { add, multiply, type Ratio, round, wholeRatio } from '@/lib/money/ratio';
+import { addAll, multiply, type Ratio, round, wholeRatio } from '@/lib/money/ratio';
 import type { Conversion } from '@/lib/rates/rate-book';
 
 import { type Lot, lotsByLocalDay } from './local-days';
@@ -31,11 +31,10 @@ export function convertAndAdd(amounts: readonly DatedAmount[], view: Viewpoint):
       else notConverted.add(currency);
     }
   }
-  let fine = wholeRatio(unconverted);
-  for (const [conversion, amount] of byRate) {
-    fine = add(fine, multiply(wholeRatio(amount), minorRate(conversion)));
-  }
-  const exact = multiply(fine, fineToMinor(1n));
+  const converted = [...byRate].map(([conversion, amount]) => {
+    return multiply(wholeRatio(amount), minorRate(conversion));
+  });
+  const exact = multiply(addAll([wholeRatio(unconverted), ...converted]), fineToMinor(1n));
   return {
     exact,
     minor: round(exact),
