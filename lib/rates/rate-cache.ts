@@ -8,7 +8,7 @@ import type { RateTable } from './rate-table';
 
 /** The rates that entries use, kept so that they outlive the table that they came from. */
 export interface RateCache extends Readonly<Record<TableOrigin, RateTable['rates']>> {
-  /** When the publisher's rate address last answered. */
+  /** When the publisher's rate address last gave a rate that was new. */
   readonly fetchedAt: Instant | null;
 }
 

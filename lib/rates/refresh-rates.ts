@@ -1,7 +1,7 @@
 import { type Day, shiftDay } from '@/lib/calendar/day';
 import { dayAt } from '@/lib/calendar/zone';
 import { KEPT_DAYS, TIMED_DAYS } from '@/lib/history/merge';
-import { checkOnline } from '@/lib/network/online';
+import { checkOnline, requireOnline } from '@/lib/network/online';
 import type { Core } from '@/lib/runtime/edges';
 import type { Saved } from '@/lib/storage/saved';
 
@@ -46,8 +46,8 @@ function cacheFrom(core: Core, origin: TableOrigin, source: RateSource): Promise
 export async function refreshRates(core: Core, force = false): Promise<void> {
   const { bundledRates, rateAddress, clock, repository } = core;
   await cacheFrom(core, 'bundled', tableRateSource(bundledRates, clock.now()));
-  const isNeeded = force || repository.current().sources.length > 0;
-  if (rateAddress && isNeeded && (await checkOnline(core))) {
-    await cacheFrom(core, 'address', await addressRateSource(core, rateAddress, force));
-  }
+  if (!rateAddress) return;
+  if (force) await requireOnline(core);
+  else if (repository.current().sources.length === 0 || !(await checkOnline(core))) return;
+  await cacheFrom(core, 'address', await addressRateSource(core, rateAddress, force));
 }

@@ -23,7 +23,8 @@ export function readTypedRate(typed: string, localeMark: string): TypedRate {
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, localeMark === ',' ? ',' : '.')
-    .replace(/[\p{Sc}\p{Cf}]/gu, '')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/^\s*\p{Sc}|\p{Sc}\s*$/gu, '')
     .trim()
     .replace(/^\+/, '')
     .replace(/[\s'’\u066c]/g, '_');

@@ -1,6 +1,7 @@
 import { type Connection, findSource } from '@/lib/connections/connection';
 import { checkOnline } from '@/lib/network/online';
 import type { Core } from '@/lib/runtime/edges';
+import { fetchAfresh } from '@/lib/runtime/fetch-afresh';
 
 import { isDue } from './due';
 import { syncSource } from './sync-source';
@@ -31,17 +32,13 @@ export function createSyncer(core: Core): Syncer {
 
   /** A second call for a connection joins the one under way. */
   async function run(id: string, sampleStatus?: number): Promise<void> {
-    await queries
-      .fetchQuery({
-        queryKey: syncKey(id),
-        async queryFn({ signal }) {
-          const source = findSource(repository.current().sources, id);
-          if (source) await syncSource(core, source, signal, sampleStatus);
-          return null;
-        },
-      })
-      // It rejects only when cancelled.
-      .catch(() => undefined);
+    const work = fetchAfresh(queries, syncKey(id), async ({ signal }) => {
+      const source = findSource(repository.current().sources, id);
+      if (source) await syncSource(core, source, signal, sampleStatus);
+      return null;
+    });
+    // It rejects only when cancelled.
+    await work.catch(() => undefined);
   }
 
   async function sync(
