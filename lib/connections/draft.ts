@@ -1,6 +1,6 @@
 import type { CredentialField, Provider } from '@/lib/sources/kit/provider';
 
-export const MAX_LABEL_LENGTH = 40;
+import { charactersOf, MAX_LABEL_LENGTH, tidyLabel } from './label';
 
 /** Well above any provider's key, and small enough for every keychain. */
 const MAX_KEY_LENGTH = 1_800;
@@ -31,7 +31,7 @@ export class DraftProblem extends Error {
 function tidyPasted(text: string, field: CredentialField | undefined): string {
   const bare = text
     .normalize('NFKC')
-    .replace(/^\s*["'`“”‘’]?Bearer\s+/i, '')
+    .replace(/^\s*["'`“”‘’]?(?:Authorization:\s*)?Bearer\s+/i, '')
     .replace(/[\s\p{Cf}]/gu, '')
     .replace(/^["'`“”‘’]+|["'`“”‘’]+$/g, '');
   return field?.tidy?.(bare) ?? bare;
@@ -42,7 +42,7 @@ export function tidyDraft({ auth }: Provider, draft: Draft): Draft {
     ...draft,
     secret: tidyPasted(draft.secret, auth.kind === 'apiKey' ? auth.key : undefined),
     accountRef: auth.account ? tidyPasted(draft.accountRef, auth.account) : '',
-    label: draft.label.normalize('NFC').replace(/\s+/g, ' ').trim(),
+    label: tidyLabel(draft.label),
   };
 }
 
@@ -63,7 +63,7 @@ function accountProblem({ auth }: Provider, accountRef: string): string | null {
 }
 
 function labelProblem(label: string): string | null {
-  const { length } = [...label];
+  const { length } = charactersOf(label);
   return length > MAX_LABEL_LENGTH
     ? `Use at most ${MAX_LABEL_LENGTH} characters. This has ${length}.`
     : null;

@@ -1,4 +1,5 @@
 import type { Core } from '@/lib/runtime/edges';
+import { damagedSourceCount } from '@/lib/storage/saved';
 import { sourceKey } from '@/lib/storage/source-record';
 import { cancelSync } from '@/lib/sync/syncer';
 
@@ -34,7 +35,9 @@ export function deleteAllData(core: Core): Promise<void> {
     try {
       await writer.eraseAll();
     } finally {
-      await core.vault.removeAll();
+      // Where storage refused, the sources that stay keep their keys.
+      const saved = core.repository.current();
+      if (saved.sources.length + damagedSourceCount(saved) === 0) await core.vault.removeAll();
     }
   });
 }

@@ -1,7 +1,7 @@
 import { providerOf } from '@/lib/sources/registry';
 
 import type { Connection, Source } from './connection';
-import { MAX_LABEL_LENGTH } from './draft';
+import { charactersOf, MAX_LABEL_LENGTH, tidyLabel } from './label';
 
 export function titleOf({ label, type }: Connection): string {
   return label || providerOf(type).name;
@@ -14,5 +14,7 @@ export function distinctLabel(connection: Connection, others: readonly Source[])
     return connection.label;
   }
   const { name, ref } = connection.account;
-  return [...(name || `${title} ${ref}`).trim()].slice(0, MAX_LABEL_LENGTH).join('');
+  return charactersOf(tidyLabel(name) || tidyLabel(`${title} ${ref}`))
+    .slice(0, MAX_LABEL_LENGTH)
+    .join('');
 }

@@ -31,6 +31,8 @@ export interface BookedRefund extends Amount {
   readonly ref: string;
   readonly at: Instant;
   readonly currency: CurrencyCode;
+  /** The whole order, refunded at once. The provider's total alone would book it the same again. */
+  readonly isWhole: boolean;
 }
 
 /** All that one connection has earned, as far as it is known. */

@@ -26,15 +26,18 @@ function rebook(ref: string, held: readonly BookedRefund[], seen: RefundTotal): 
     parts.push({ ...part, ...fromFine(kept) });
     unbooked -= kept;
   }
-  if (unbooked > 0n)
-    parts.push({ ref, at: seen.at, currency: seen.currency, ...fromFine(unbooked) });
-  return parts;
+  const { at, currency, isFinal } = seen;
+  if (unbooked > 0n) parts.push({ ref, at, currency, isWhole: false, ...fromFine(unbooked) });
+  return parts.map((part) => ({
+    ...part,
+    isWhole: isFinal && parts.length === 1 && part.at === at,
+  }));
 }
 
 interface Horizons {
-  /** Parts of a finished refund need not be remembered once they are older than this. */
+  /** A whole refund need not be remembered once it is older than this. */
   readonly settledBefore: Instant;
-  /** Nor those of an order that syncs no longer reach, once they are older than this. */
+  /** Nor any other that is finished or out of a sync's reach, once it is older than this. */
   readonly forgottenBefore: Instant;
 }
 
@@ -53,7 +56,7 @@ export function updateRefundBook(
   return [...byOrder].flatMap(([ref, parts]) => {
     const seen = totals.get(ref);
     if (seen && !seen.isFinal) return parts;
-    const horizon = seen ? settledBefore : forgottenBefore;
-    return parts.some((part) => part.at >= horizon) ? parts : [];
+    const isNeeded = parts.some((it) => it.at >= (it.isWhole ? settledBefore : forgottenBefore));
+    return isNeeded ? parts : [];
   });
 }

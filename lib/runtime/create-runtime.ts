@@ -75,6 +75,11 @@ export function createRuntime(edges: Edges): Runtime {
       );
   }
 
+  /** The keychain can fail halfway through such work, so the next wake looks it over again. */
+  function changingSecrets<T>(work: Promise<T>): Promise<T> {
+    return work.finally(() => (isRecovered = false));
+  }
+
   /** Figures do not wait for rates, and the Rates screen tells of a failure to fetch them. */
   const cacheRates = (): Promise<void> => refreshRates(core).catch(() => undefined);
 
@@ -97,7 +102,9 @@ export function createRuntime(edges: Edges): Runtime {
     open,
     async wake() {
       await open();
-      if (!isRecovered) await mend();
+      // A background launch before the first unlock can read nothing, though nothing is damaged.
+      if (repository.current().damaged.length > 0) await load().then(mend);
+      else if (!isRecovered) await mend();
       await syncer.due();
       await cacheRates();
     },
@@ -110,10 +117,10 @@ export function createRuntime(edges: Edges): Runtime {
     syncAll: () => thenCacheRates(syncer.all()),
     syncOne: (id, sampleStatus) => thenCacheRates(syncer.one(id, sampleStatus)),
 
-    addConnection: (...args) => thenCacheRates(addConnection(core, ...args)),
-    editConnection: (...args) => thenCacheRates(editConnection(core, ...args)),
+    addConnection: (...args) => thenCacheRates(changingSecrets(addConnection(core, ...args))),
+    editConnection: (...args) => thenCacheRates(changingSecrets(editConnection(core, ...args))),
     setEnabled: (id, enabled) => setEnabled(core, id, enabled),
-    deleteConnection: (id) => deleteConnection(core, id),
+    deleteConnection: (id) => changingSecrets(deleteConnection(core, id)),
     addSamples: () => thenCacheRates(addSamples(core)),
     removeSamples: () => repository.exclusively((writer) => removeSamples(core, writer)),
 
@@ -130,6 +137,6 @@ export function createRuntime(edges: Edges): Runtime {
       });
       await mend();
     },
-    deleteAllData: () => deleteAllData(core),
+    deleteAllData: () => changingSecrets(deleteAllData(core)),
   };
 }

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { QUARTER_HOUR } from '@/lib/calendar/instant';
+import { DAY, QUARTER_HOUR } from '@/lib/calendar/instant';
 import { dayAt, dayFromNumber, dayToNumber } from '@/lib/calendar/zone';
 import { ENTRY_KINDS, type RevenueEntry } from '@/lib/history/history';
 
-import { currencySchema } from './schemas';
+import { currencySchema, isStorable } from './schemas';
 
 const integers = v.custom<number[]>(
   (value) => Array.isArray(value) && value.every(Number.isSafeInteger)
@@ -59,6 +59,8 @@ export function fromSeries(all: readonly Series[], timeZone: string): RevenueEnt
     minor.forEach((amountMinor, index) => {
       position += steps[index] ?? 0;
       const at = unit === 'day' ? null : position * QUARTER_HOUR;
+      // No calendar could place it, and it would break every total, not only its own.
+      if (!isStorable(at ?? position * DAY)) throw new RangeError('An entry has no real date');
       const date = at === null ? dayFromNumber(position) : dayAt(at, timeZone);
       entries.push({ date, at, amountMinor, fraction: fractions?.[index] ?? 0, currency, kind });
     });

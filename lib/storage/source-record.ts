@@ -5,6 +5,7 @@ import { FAULT_KINDS } from '@/lib/faults/fault';
 import { SOURCE_TYPES } from '@/lib/sources/kit/adapter';
 
 import { fromSeries, seriesSchema, toSeries } from './entry-columns';
+import { requireReadable } from './record';
 import { currencySchema, instantSchema, integerSchema, timeZoneSchema } from './schemas';
 
 const amount = { amountMinor: integerSchema, fraction: integerSchema };
@@ -42,6 +43,15 @@ const snapshotSchema = v.object({
   churn: v.nullable(v.object({ lost: integerSchema, outOf: integerSchema })),
 });
 
+const flag = v.picklist([0, 1]);
+
+const bookedRefundSchema = v.pipe(
+  v.tuple([v.string(), instantSchema, currencySchema, integerSchema, integerSchema, flag]),
+  v.transform(([ref, at, currency, amountMinor, fraction, whole]) => {
+    return { ref, at, currency, amountMinor, fraction, isWhole: whole === 1 };
+  })
+);
+
 const recordSchema = v.object({
   connection: connectionSchema,
   report: v.object({
@@ -57,14 +67,7 @@ const recordSchema = v.object({
     timeZone: timeZoneSchema,
     series: v.array(seriesSchema),
     snapshots: v.array(snapshotSchema),
-    refundBook: v.array(
-      v.pipe(
-        v.tuple([v.string(), instantSchema, currencySchema, integerSchema, integerSchema]),
-        v.transform(([ref, at, currency, amountMinor, fraction]) => {
-          return { ref, at, currency, amountMinor, fraction };
-        })
-      )
-    ),
+    refundBook: v.array(bookedRefundSchema),
     covered: v.array(v.object({ from: instantSchema, to: instantSchema })),
     foldedBefore: instantSchema,
   }),
@@ -76,8 +79,11 @@ export function sourceKey(slot: number): string {
 
 export function encodeSource({ connection, report, history }: Source): unknown {
   const { entries, refundBook, ...rest } = history;
-  const parts = refundBook.map((it) => [it.ref, it.at, it.currency, it.amountMinor, it.fraction]);
-  return { connection, report, history: { ...rest, series: toSeries(entries), refundBook: parts } };
+  const parts = refundBook.map(({ ref, at, currency, amountMinor, fraction, isWhole }) => {
+    return [ref, at, currency, amountMinor, fraction, Number(isWhole)];
+  });
+  const stored = { ...rest, series: toSeries(entries), refundBook: parts };
+  return requireReadable(recordSchema, { connection, report, history: stored });
 }
 
 export function decodeSource(slot: number, data: unknown): Source {
