@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 import type { Instant } from '@/lib/calendar/instant';
@@ -12,6 +10,9 @@ import { defaultCurrency } from '@/lib/money/default-currency';
 import { type RateTable, rateTableSchema } from '@/lib/rates/rate-table';
 import { SOURCE_TYPES, type SourceType } from '@/lib/sources/kit/adapter';
 import { providerOf } from '@/lib/sources/registry';
+
+import { readNow, readTimeZone } from './clock-options';
+import { UsageError } from './usage-error';
 
 export const USAGE = `Runs one sync, prints its figures and stores nothing.
 
@@ -25,9 +26,6 @@ export const USAGE = `Runs one sync, prints its figures and stores nothing.
   --rates FILE     use this rate table alone
   --origin URL     send every call to this loopback address instead
   --json           print one JSON object`;
-
-/** A mistake in the command, in words for whoever typed it. */
-export class UsageError extends Error {}
 
 export interface ProbeOptions {
   readonly type: SourceType;
@@ -67,21 +65,8 @@ function readCurrency(text: string | undefined, locale: string): CurrencyCode {
     });
   }
   const code = text.trim().toUpperCase();
-  if (!isCurrency(code)) throw new UsageError(`--currency: ${code} is not an ISO 4217 code.`);
+  if (!isCurrency(code)) throw new UsageError('--currency: give an ISO 4217 code like GBP.');
   return code;
-}
-
-function readNow(text: string): Instant {
-  const date = parseISO(text.trim().toUpperCase());
-  if (!isValid(date)) throw new UsageError('--now: give an instant like 2027-01-06T09:00:00Z.');
-  return date.getTime();
-}
-
-function readTimeZone(): string {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  if (timeZone && timeZone !== 'Etc/Unknown') return timeZone;
-  if (process.env.TZ) throw new UsageError('TZ: give a zone like Asia/Seoul.');
-  return 'UTC';
 }
 
 function readRates(file: string): RateTable {
@@ -122,6 +107,7 @@ export function readOptions(args: string[]): ProbeOptions {
   const { account, currency, now, rates, origin } = values as Record<string, string | undefined>;
   const { locale } = new Intl.NumberFormat().resolvedOptions();
   const type = readType(positionals);
+  const timeZone = readTimeZone();
   const secret = process.env.SOURCE_SECRET ?? '';
   if (secret.trim() === '') throw new UsageError('Put the key in SOURCE_SECRET.');
   return {
@@ -130,8 +116,8 @@ export function readOptions(args: string[]): ProbeOptions {
     googleClientId: readGoogleClientId(type),
     account: account ?? '',
     currency: readCurrency(currency, locale),
-    now: now === undefined ? null : readNow(now),
-    timeZone: readTimeZone(),
+    now: now === undefined ? null : readNow(now, timeZone),
+    timeZone,
     locale,
     rates: rates === undefined ? BUNDLED_RATES : readRates(rates),
     origin: origin === undefined ? null : readOrigin(origin),

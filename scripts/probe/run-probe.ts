@@ -9,8 +9,9 @@ import { createRuntime } from '@/lib/runtime/create-runtime';
 import { memoryKeychain } from '@/lib/secrets/keychain';
 import { memoryDisk } from '@/lib/storage/disk';
 
-import { type ProbeOptions, readOptions, USAGE, UsageError } from './options';
+import { type ProbeOptions, readOptions, USAGE } from './options';
 import { jsonReport, remarks, textReport } from './report';
+import { UsageError } from './usage-error';
 
 /** The app's own "Test connection", with storage that lasts only as long as the process. */
 async function syncOnce(options: ProbeOptions): Promise<Overview> {

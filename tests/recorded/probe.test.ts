@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 
-import { probe } from '../probe-process';
+import { probe, THROUGH_NPM } from '../probe-process';
 import { serveOnLoopback } from '../support/loopback';
 import { RECORDED_STORE, RECORDED_TOTALS, recordedStore } from './recorded-store';
 
@@ -11,7 +11,8 @@ test.each(RECORDED_TOTALS)('the recorded store at $now in $timeZone', async (row
   const account = ['--account', RECORDED_STORE.id, '--currency', 'GBP'];
   const run = await probe(
     ['storefront', ...account, '--now', row.now, '--origin', server.origin, '--json'],
-    { SOURCE_SECRET: RECORDED_STORE.key, TZ: row.timeZone }
+    { SOURCE_SECRET: RECORDED_STORE.key, TZ: row.timeZone },
+    THROUGH_NPM
   );
   expect(JSON.parse(run.stdout)).toEqual({
     status: 'connected',
