@@ -6,6 +6,7 @@ import type { Action, World } from './actions';
 import { checkEverything, connectionNamed, stateAmong } from './checks';
 import { letLifeGoOn } from './events';
 import { DAY } from './model/calendar';
+import type { Link } from './model/state';
 import { createPhone, type Trouble, TROUBLES, untilIdle } from './phone';
 import { createProviders } from './providers';
 import { seededRandom } from './random';
@@ -50,11 +51,16 @@ function allowedStates({ state }: World, action: Action, ending: Ending, hasStru
   return action.isRemoval ? [wanted, state] : [state];
 }
 
-/** Each synced connection has new figures or an error. Only the offline label can stand for one. */
-function checkStatuses(world: World, syncing: ReturnType<Action['syncing']>) {
-  for (const { name, syncedAt } of world.phone.device.isOnline ? syncing : []) {
+const errorsOf = (world: World) =>
+  new Map(world.state.links.map(({ name }) => [name, connectionNamed(world, name).lastError]));
+
+/** A sync leaves new figures or an error, unless offline. One that was dropped leaves neither. */
+function checkStatuses(world: World, syncing: Link[], errorsBefore: ReturnType<typeof errorsOf>) {
+  for (const [name, errorBefore] of errorsBefore) {
     const { lastSyncAt, lastError } = connectionNamed(world, name);
-    equal(lastError === null, lastSyncAt !== syncedAt, `the status of ${name}`);
+    const link = world.phone.device.isOnline && syncing.find((it) => it.name === name);
+    if (link) equal(lastError === null, lastSyncAt !== link.syncedAt, `the status of ${name}`);
+    else equal(lastError, errorBefore, `${name} was touched by a sync that it had no part in`);
   }
 }
 
@@ -79,6 +85,7 @@ async function perform(world: World, action: Action, { isNested = false, isCalm 
   }
   const trouble = isNested || isCalm ? null : chooseTrouble(world, action);
   if (trouble) steps.push(`  with ${trouble.kind} after ${trouble.after} writes`);
+  const errorsBefore = action.syncing && errorsOf(world);
   phone.trouble = trouble;
   proceed();
   await untilIdle();
@@ -94,7 +101,7 @@ async function perform(world: World, action: Action, { isNested = false, isCalm 
     const counts = [before, action.outcome(before)].map(({ links }) => links.length);
     ok(counts.includes(world.state.links.length), 'it neither finished nor rolled back');
   }
-  if (!isKilled && action.syncing) checkStatuses(world, action.syncing(before));
+  if (!isKilled && action.syncing) checkStatuses(world, action.syncing(before), errorsBefore);
   if (!isNested) equal(phone.app.core.queries.isFetching(), 0, 'a sync is stuck');
   if (hasStruck || action.text === 'wake') world.mayHaveOrphans = hasStruck;
   checkEverything(world);
