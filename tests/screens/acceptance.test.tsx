@@ -4,6 +4,7 @@ import { BUNDLED_RATES } from '@/lib/rates/bundled-rates';
 
 import { json } from '../fakes/fake-provider';
 import { fakeLemonSqueezy, order } from '../fakes/lemon-squeezy';
+import { fakeRevenueCat } from '../fakes/revenuecat';
 import {
   addSource,
   launch,
@@ -77,6 +78,26 @@ test('check 4: dollars and won add up at the cached rate', async () => {
   expect(await storedText()).toContain(`"KRW":"${wonPerDollar}"`);
   const [today] = await totals();
   expect(today).toBe(`$${(19.99 + 55_000 / Number(wonPerDollar)).toFixed(2)}`);
+});
+
+test('check 5: the MRR and Subscribers cards match the source’s overview', async () => {
+  const project = {
+    id: 'proj1ab2c3d4',
+    key: 'sk_secretKeyOfTheProject',
+    metrics: { mrr: 1043.5, active_subscriptions: 1212, active_trials: 17 },
+    churn: { '2026-12-10': { actives: 200, lost: 3 } },
+  };
+  phone.api = fakeRevenueCat([project]);
+  await onboard();
+  await addSource('subscriptionAnalytics', { secret: project.key, account: project.id });
+  project.metrics.active_subscriptions = 1213;
+  await press('tab-dashboard');
+  await pullToRefresh();
+  expect([textOf('total-mrr'), textOf('total-subscribers')]).toEqual(['$1,043.50', '1,213']);
+
+  await press('source-part');
+  const shown = ['mrr', 'subscribers', 'trials', 'churn'].map((name) => textOf(`source-${name}`));
+  expect(shown).toEqual(['$1,043.50', '1,213', '17', '1.5%']);
 });
 
 test('check 6: offline, a refresh leaves the figures and says when they are from', async () => {
