@@ -35,7 +35,7 @@ export function Dashboard({ footer }: DashboardProps): ReactElement {
 
   if (!hasSources) {
     return (
-      <Screen title="Dashboard" footer={footer}>
+      <Screen key="empty" title="Dashboard" footer={footer}>
         <Notices overview={overview} />
         <NoSources />
       </Screen>

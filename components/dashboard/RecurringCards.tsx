@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Caveat } from '@/components/ui/Caveat';
-import { FigureCell } from '@/components/ui/FigureCell';
+import { FigureCell, needsFullWidth } from '@/components/ui/FigureCell';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useMoment';
 import { formatDay } from '@/lib/calendar/format';
@@ -25,6 +25,8 @@ export function RecurringCards({ overview }: RecurringCardsProps): ReactElement 
   const since = earlier ? `since ${formatDay(earlier.day, locale)}` : '';
   const gained = subscribers - (earlier?.subscribers ?? subscribers);
   const isConverted = mrr.notConverted.length + (earlier?.mrr.notConverted.length ?? 0) === 0;
+  const mrrText = isKnown ? formatMoney(mrr.minor, currency, locale) : DASH;
+  const half = needsFullWidth(mrrText) ? undefined : 'flex-1';
   const noSource = !isKnown && (
     <Text variant="caption" tone="muted">
       Needs a subscription source
@@ -32,12 +34,9 @@ export function RecurringCards({ overview }: RecurringCardsProps): ReactElement 
   );
 
   return (
-    <View className="flex-row gap-3">
-      <Card className="flex-1">
-        <FigureCell
-          label="MRR"
-          text={isKnown ? formatMoney(mrr.minor, currency, locale) : DASH}
-          testID="total-mrr">
+    <View className={half ? 'flex-row gap-3' : 'gap-3'}>
+      <Card className={half}>
+        <FigureCell label="MRR" text={mrrText} testID="total-mrr">
           {noSource}
           <Caveat text={notConvertedText(mrr)} />
           {earlier && isConverted && (
@@ -49,7 +48,7 @@ export function RecurringCards({ overview }: RecurringCardsProps): ReactElement 
           )}
         </FigureCell>
       </Card>
-      <Card className="flex-1">
+      <Card className={half}>
         <FigureCell
           label="Subscribers"
           text={isKnown ? formatCount(subscribers, locale) : DASH}

@@ -7,7 +7,13 @@ import { ScrollArea } from '@/components/ui/ScrollArea';
 import { useDocumentTitle } from '@/components/ui/useDocumentTitle';
 import { useLayoutMode } from '@/hooks/useLayoutMode';
 import { usePalette } from '@/hooks/usePalette';
-import { contentSpan, PAGE_GUTTER, paddingAround, TAB_BAR_HEIGHT } from '@/lib/theme/geometry';
+import {
+  columnGutter,
+  contentSpan,
+  PAGE_GUTTER,
+  paddingAround,
+  TAB_BAR_HEIGHT,
+} from '@/lib/theme/geometry';
 
 import { InTabs } from './in-tabs';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -40,7 +46,11 @@ export function Screen({
   useScrollToTop(scroller);
   useDocumentTitle(header.title, inFront);
 
-  const sides = paddingAround(contentSpan(mode, { inTabs, wide }), mode.width);
+  const content = contentSpan(mode, { inTabs, wide });
+  const sides = paddingAround(content, mode.width);
+  // A title centred over two columns would lie on the hinge.
+  const headerSpan =
+    wide && mode.twoColumns ? { ...content, to: columnGutter(mode).from } : content;
   const footerSides = paddingAround(contentSpan(mode, { inTabs, wide: false }), mode.width);
   const clearance = mode.insets.bottom + (inTabs && !mode.rail ? TAB_BAR_HEIGHT : 0);
 
@@ -67,7 +77,7 @@ export function Screen({
       className="flex-1 bg-page"
       style={{ paddingTop: mode.insets.top }}>
       {pinsHeader && (
-        <View className="pb-2 pt-3" style={sides}>
+        <View className="pb-2 pt-3" style={paddingAround(headerSpan, mode.width)}>
           <ScreenHeader {...header} />
         </View>
       )}
@@ -88,7 +98,7 @@ export function Screen({
       </ScrollArea>
       {footer ? (
         <View
-          className="gap-2 pt-2"
+          className={inTabs ? 'gap-2 border-t border-border pt-2' : 'gap-2 pt-2'}
           style={{ ...footerSides, paddingBottom: clearance + (inTabs ? 8 : 16) }}>
           {footer}
         </View>

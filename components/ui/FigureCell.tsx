@@ -15,6 +15,11 @@ interface FigureCellProps {
   testID?: string;
 }
 
+/** Past this, an amount in half a phone's width would shrink too far to read. */
+export function needsFullWidth(amount: string): boolean {
+  return amount.length > 14;
+}
+
 export function FigureCell({
   label,
   text,
@@ -24,7 +29,7 @@ export function FigureCell({
   testID,
 }: FigureCellProps): ReactElement {
   return (
-    <View className={isHero ? 'gap-0.5 px-5 pb-4 pt-5' : 'min-w-0 flex-1 gap-0.5 px-5 py-4'}>
+    <View className={isHero ? 'gap-0.5 px-5 pb-4 pt-5' : 'min-w-0 grow gap-0.5 px-5 py-4'}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <FittedText variant="label" tone="muted" className="max-w-full">
           {label}

@@ -13,7 +13,7 @@ import { Badge } from './Badge';
 import { Card } from './Card';
 import { Caveat } from './Caveat';
 import { Divider } from './Divider';
-import { FigureCell } from './FigureCell';
+import { FigureCell, needsFullWidth } from './FigureCell';
 import { Text } from './Text';
 
 const ID_SUFFIXES: Record<Period, string> = { today: 'today', month: 'month', last28: '28d' };
@@ -42,6 +42,10 @@ export function PeriodsCard({
 }: PeriodsCardProps): ReactElement {
   const locale = useLocale();
   const modeLabel = MODE_LABELS[mode];
+  const isStacked = [totals.month, totals.last28].some((figure) =>
+    needsFullWidth(figureText(figure, currency, locale))
+  );
+  const half = isStacked ? undefined : 'min-w-0 flex-1';
 
   function cell(period: Period): ReactElement {
     const isToday = period === 'today';
@@ -67,10 +71,10 @@ export function PeriodsCard({
     <Card variant="hero">
       {cell('today')}
       <Divider />
-      <View className="flex-row">
-        {cell('month')}
-        <Divider vertical />
-        {cell('last28')}
+      <View className={isStacked ? undefined : 'flex-row'}>
+        <View className={half}>{cell('month')}</View>
+        <Divider vertical={!isStacked} />
+        <View className={half}>{cell('last28')}</View>
       </View>
       {footer ? <Divider /> : null}
       {footer}

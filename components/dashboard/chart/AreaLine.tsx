@@ -7,7 +7,7 @@ import { usePalette } from '@/hooks/usePalette';
 
 import { DAY_COUNT, PLOT_HEIGHT } from './chart-size';
 
-/** The library leaves this much room above its highest value. */
+/** Room above the highest value, so that a peak is not clipped. */
 const HEADROOM = 10;
 
 interface AreaLineProps {
@@ -42,6 +42,8 @@ export const AreaLine = memo(function AreaLine({ levels, width }: AreaLineProps)
           endFillColor={chart}
           startOpacity={scheme === 'dark' ? 0.38 : 0.26}
           endOpacity={0.01}
+          // The library draws its plot one point above this.
+          yAxisExtraHeight={HEADROOM + 1}
           hideDataPoints
           hideAxesAndRules
           yAxisLabelWidth={0}
