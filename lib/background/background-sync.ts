@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { checkPremium } from '@/lib/billing/premium';
 import { billing } from '@/lib/runtime/app-billing';
 import { runtime } from '@/lib/runtime/app-runtime';
+import { publisher } from '@/lib/runtime/app-snapshot';
 
 const TASK = 'sync';
 const MINIMUM_INTERVAL_MINUTES = 15;
@@ -14,7 +15,11 @@ defineTask(TASK, async () => {
     runtime.wake(),
     runtime.open().then(() => checkPremium(runtime.core, billing)),
   ]);
-  return BackgroundTaskResult.Success;
+  // The system may freeze the app as soon as the task ends, so this cannot be left to a timer.
+  return publisher.publish().then(
+    () => BackgroundTaskResult.Success,
+    () => BackgroundTaskResult.Failed
+  );
 });
 
 /** Asks the system to run the sync now and then. The system decides when, and whether. */

@@ -1,0 +1,2 @@
+/** Only Android's widgets are drawn by JavaScript. */
+export function registerWidgets(): void {}
