@@ -22,7 +22,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, buildNumber: '1', supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID?.trim() || undefined,
+    buildNumber: '1',
+    supportsTablet: true,
+  },
   android: {
     package: APP_ID,
     versionCode: 1,
@@ -37,6 +42,7 @@ const config: ExpoConfig = {
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
+    'expo-background-task',
     [
       'expo-splash-screen',
       {
@@ -51,6 +57,7 @@ const config: ExpoConfig = {
     './plugins/with-storage-size',
     './plugins/with-android-widgets',
     './plugins/with-privacy',
+    './plugins/with-apple-targets',
   ],
   extra: {
     rateAddress: httpsAddress('RATE_ADDRESS'),
