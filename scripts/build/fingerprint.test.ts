@@ -26,8 +26,10 @@ it.each(['lib/sum.test.ts', 'README.md', 'dist/web/index.html'])('ignores %s', (
   expect(fingerprintWith({ [file]: 'edited' })).toBe(fingerprintWith({}));
 });
 
-it('changes with a setting that is built into the app', () => {
-  const before = fingerprintWith({});
-  vi.stubEnv('EXPO_PUBLIC_EXAMPLE', 'set');
-  expect(fingerprintWith({})).not.toBe(before);
+it('changes with a setting that is built into the app', async () => {
+  const before = fingerprintSources(process.cwd());
+  vi.stubEnv('RATE_ADDRESS', 'https://example.com/rates.json');
+  vi.resetModules();
+  const reloaded = await import('./fingerprint');
+  expect(reloaded.fingerprintSources(process.cwd())).not.toBe(before);
 });
