@@ -26,6 +26,8 @@ export async function sendWithAxios(
   const cancel = (): void => call.abort();
   const deadline = setTimeout(() => stop('timeout'), timeoutMs);
   signal.addEventListener('abort', cancel);
+  // It may have been aborted while this module was loading.
+  if (signal.aborted) cancel();
   try {
     const reply = await axios.request<string>({
       method,
