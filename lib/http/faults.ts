@@ -27,7 +27,7 @@ function kindOfStatus(status: number): NonNullable<Complaint['kind']> {
 }
 
 /** `Retry-After` is seconds or a date. */
-function askedWait(header: string | undefined, now: Instant): number {
+export function askedWait(header: string | undefined, now: Instant): number {
   if (!header) return 0;
   const wait = /^\s*[\d.]+\s*$/.test(header) ? Number(header) * SECOND : Date.parse(header) - now;
   return wait || 0;

@@ -1,6 +1,6 @@
 import { REDIRECT_PATH } from './google-client';
 
-const CONSENT_PAGE = 'https://accounts.google.com/o/oauth2/v2/auth';
+export const CONSENT_PAGE = 'https://accounts.google.com/o/oauth2/v2/auth';
 
 const RETURN_LINK = new RegExp(`^(?:[\\w.+-]+:)?/*${REDIRECT_PATH}/?(?:\\?([^#]*))?(?:#|$)`);
 

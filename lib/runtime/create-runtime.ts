@@ -19,10 +19,13 @@ import { createRepository } from '@/lib/storage/repository';
 import { createSyncer, type SyncOutcome } from '@/lib/sync/syncer';
 
 import type { Core, Edges } from './edges';
+import { createPrivacy, type Privacy } from './privacy';
+import { withTrackedActions } from './tracked-actions';
 
 /** Everything that the app can do, with no screen. Call `open` before the rest. */
 export interface Runtime {
   readonly core: Core;
+  readonly privacy: Privacy;
   /** Reads what is saved, once. Figures can be shown as soon as it resolves. */
   open(): Promise<void>;
   /** For a launch, a return and a background run: mends what a kill left, then syncs what is due. */
@@ -58,7 +61,8 @@ export function createRuntime(edges: Edges): Runtime {
   const queries = new QueryClient({ defaultOptions: { queries: always } });
   const vault = createVault(edges.keychain);
   const accessTokens = createAccessTokens(edges);
-  const core: Core = { ...edges, repository, vault, accessTokens, queries };
+  const privacy = createPrivacy(edges);
+  const core: Core = { ...edges, repository, vault, accessTokens, queries, track: privacy.track };
   const syncer = createSyncer(core);
   let opened: Promise<void> | undefined;
   let isRecovered = false;
@@ -89,24 +93,35 @@ export function createRuntime(edges: Edges): Runtime {
     return result;
   }
 
+  /** Figures do not wait for consent. Events and ads do. */
+  function readStorage(): Promise<void> {
+    const loading = load();
+    void privacy.consent.refresh();
+    return loading;
+  }
+
   function open(): Promise<void> {
     if (!opened) {
-      opened = load();
-      edges.disk.onOutsideChange?.(() => void load());
+      opened = readStorage();
+      edges.disk.onOutsideChange?.(() => void readStorage());
     }
     return opened;
   }
 
-  return {
+  return withTrackedActions({
     core,
+    privacy,
     open,
     async wake() {
       await open();
+      void privacy.consent.refresh();
       // A background launch before the first unlock can read nothing, though nothing is damaged.
       if (repository.current().damaged.length > 0) await load().then(mend);
       else if (!isRecovered) await mend();
       await syncer.due();
       await cacheRates();
+      // A background run may be suspended as soon as this resolves.
+      await privacy.flush();
     },
     overview() {
       const timeZone = edges.clock.timeZone();
@@ -137,6 +152,11 @@ export function createRuntime(edges: Edges): Runtime {
       });
       await mend();
     },
-    deleteAllData: () => changingSecrets(deleteAllData(core)),
-  };
+    async deleteAllData() {
+      const parts = [privacy.erase(), changingSecrets(deleteAllData(core))];
+      // A failure of one is told only once the other has ended.
+      await Promise.allSettled(parts);
+      await Promise.all(parts);
+    },
+  });
 }

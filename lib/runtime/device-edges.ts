@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import { deviceClock } from '@/lib/clock/device-clock';
+import { deviceAuthority } from '@/lib/consent/device-authority';
 import { deviceConnectivity } from '@/lib/network/device-connectivity';
 import { deviceGoogle } from '@/lib/oauth/device-google';
 import { BUNDLED_RATES } from '@/lib/rates/bundled-rates';
@@ -11,7 +12,10 @@ import { deviceDisk } from '@/lib/storage/device-disk';
 
 import type { Edges } from './edges';
 
-const rateAddress: unknown = Constants.expoConfig?.extra?.rateAddress;
+function configuredAddress(name: string): string | null {
+  const address: unknown = Constants.expoConfig?.extra?.[name];
+  return typeof address === 'string' ? address : null;
+}
 
 export const deviceEdges: Edges = {
   disk: deviceDisk,
@@ -20,8 +24,11 @@ export const deviceEdges: Edges = {
   clock: deviceClock,
   newId: randomUUID,
   bundledRates: BUNDLED_RATES,
-  rateAddress: typeof rateAddress === 'string' ? rateAddress : null,
+  rateAddress: configuredAddress('rateAddress'),
   google: deviceGoogle,
+  trackingAuthority: deviceAuthority,
+  analyticsAddress: configuredAddress('analyticsAddress'),
+  build: { version: Constants.expoConfig?.version ?? '', platform: Platform.OS },
   async transport(request) {
     // Saved figures are drawn before the HTTP library is needed.
     const library = await import('@/lib/http/axios-transport').catch(() => null);

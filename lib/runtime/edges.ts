@@ -1,6 +1,9 @@
 import type { QueryClient } from '@tanstack/query-core';
 
+import type { Track } from '@/lib/analytics/catalogue';
+import type { AppBuild } from '@/lib/analytics/otlp';
 import type { Clock } from '@/lib/clock/clock';
+import type { TrackingAuthority } from '@/lib/consent/authority';
 import type { Transport } from '@/lib/http/transport';
 import type { Connectivity } from '@/lib/network/connectivity';
 import type { AccessTokens } from '@/lib/oauth/access-tokens';
@@ -24,6 +27,11 @@ export interface Edges {
   readonly rateAddress: string | null;
   /** Null on the web, and in a build with no Google client id. */
   readonly google: GoogleClient | null;
+  /** Null where the app asks about tracking itself. */
+  readonly trackingAuthority: TrackingAuthority | null;
+  /** The publisher's own collector of usage events, if any. */
+  readonly analyticsAddress: string | null;
+  readonly build: AppBuild;
 }
 
 /** What workflows are built on. */
@@ -33,4 +41,5 @@ export interface Core extends Edges {
   readonly accessTokens: AccessTokens;
   /** Tracks work in progress. It holds no saved data. */
   readonly queries: QueryClient;
+  readonly track: Track;
 }

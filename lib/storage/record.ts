@@ -41,7 +41,7 @@ export function requireReadable<T>(schema: v.GenericSchema, data: T): T {
   throw new Fault('unexpected', 'Could not save: the data is not valid. Nothing was changed.');
 }
 
-function storageFault(): never {
+export function storageFault(): never {
   throw new Fault('storage', 'Could not save: storage may be full. Free some space and try again.');
 }
 

@@ -7,6 +7,7 @@ import { afterErase, beginErase, ERASED_KEYS, finishErase, isEraseUnfinished } f
 import { removeRecord, requireReadable, writeRecord } from './record';
 import { inOrderOfCreation, NOTHING_SAVED, readSaved, type Saved } from './saved';
 import { encodeSource, sourceKey } from './source-record';
+import { takeTurns } from './turns';
 
 /** Each change is written first and published after, so no figure shows that was not saved. */
 export interface Writer {
@@ -33,7 +34,7 @@ export function createRepository(disk: Disk): Repository {
   const listeners = new Set<() => void>();
   let saved = NOTHING_SAVED;
   let isErasing = false;
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
 
   function publish(changes: Partial<Saved>): void {
     saved = { ...saved, ...changes };
@@ -105,10 +106,6 @@ export function createRepository(disk: Disk): Repository {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    exclusively(task) {
-      const result = queue.then(() => task(writer));
-      queue = result.catch(() => undefined);
-      return result;
-    },
+    exclusively: (task) => inTurn(() => task(writer)),
   };
 }

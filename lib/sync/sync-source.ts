@@ -1,6 +1,7 @@
+import { durationBucket } from '@/lib/analytics/buckets';
 import { findSource, type Source, withConnection } from '@/lib/connections/connection';
 import { requireNoTwin } from '@/lib/connections/guards';
-import { Fault, toFault } from '@/lib/faults/fault';
+import { Fault, type FaultKind, toFault } from '@/lib/faults/fault';
 import { checkOnline } from '@/lib/network/online';
 import type { Core } from '@/lib/runtime/edges';
 import { providerOf } from '@/lib/sources/registry';
@@ -37,7 +38,18 @@ export async function syncSource(
   signal: AbortSignal,
   sampleStatus = 200
 ): Promise<void> {
-  const { repository } = core;
+  const { repository, clock } = core;
+  const startedAt = clock.now();
+
+  function report(outcome: 'ok' | FaultKind): void {
+    const { type, mode } = started.connection;
+    if (mode === 'sample' || signal.aborted) return;
+    core.track('sync.finished', {
+      type,
+      outcome,
+      duration: durationBucket(clock.now() - startedAt),
+    });
+  }
 
   /** An outcome is dropped where its connection has since gone, or has other credentials. */
   function save(change: (source: Source, writer: Writer) => Promise<void>): Promise<void> {
@@ -50,16 +62,18 @@ export async function syncSource(
 
   try {
     const adapter = await adapterFor(core, started, sampleStatus);
-    const reading = await takeReading(adapter, core.clock, signal);
+    const reading = await takeReading(adapter, clock, signal);
     await save((source, writer) => {
       requireNoTwin(repository.current(), source.connection, reading.batch.account.ref);
       return writer.putSource(applyReading(source, reading));
     });
+    report('ok');
   } catch (error) {
     const fault = toFault(error);
     const mayBeOffline = ['unreachable', 'blockedByBrowser', 'timeout'].includes(fault.kind);
     // Losing the network is not the source's fault, and the offline label already says so.
-    if (mayBeOffline && !(await checkOnline(core))) return;
+    if (mayBeOffline && !(await checkOnline(core))) return report('offline');
+    report(fault.kind);
     await save(async (source, writer) => {
       const failed = withFault(source, fault);
       await writer.putSource(failed).catch(() => writer.showSource(failed));

@@ -29,6 +29,9 @@ async function syncOnce(options: ProbeOptions): Promise<Overview> {
     bundledRates: options.rates,
     rateAddress: null,
     google: options.googleClientId ? { id: options.googleClientId, signIn: null } : null,
+    trackingAuthority: null,
+    analyticsAddress: null,
+    build: { version: '', platform: 'probe' },
   });
   await runtime.open();
   await runtime.setDisplayCurrency(options.currency);

@@ -50,6 +50,9 @@ export function createDevice(options: DeviceOptions) {
         bundledRates: options.rates ?? { base: 'USD', rates: {} },
         rateAddress: null,
         google: device.google,
+        trackingAuthority: null,
+        analyticsAddress: null,
+        build: { version: '1.0.0', platform: 'android' },
         ...overrides,
       });
       await runtime.open();

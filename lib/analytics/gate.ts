@@ -1,0 +1,46 @@
+import type { Clock } from '@/lib/clock/clock';
+import type { ConsentState } from '@/lib/consent/consent-state';
+
+import { type AnalyticsEvent, MAX_EVENTS_IN_MEMORY } from './analytics';
+import type { AnonymousId } from './anonymous-id';
+import { isEventName, listedProps, type Track } from './catalogue';
+
+interface GateParts {
+  readonly clock: Pick<Clock, 'now'>;
+  newId(): string;
+  readonly anonymousId: AnonymousId;
+  consent(): ConsentState;
+  pass(event: AnalyticsEvent): void;
+}
+
+/** The one way in for every event. */
+export interface Gate {
+  readonly track: Track;
+  /** Lets through what was recorded while consent was loading. */
+  release(): void;
+}
+
+export function createGate({ clock, newId, anonymousId, consent, pass }: GateParts): Gate {
+  const held: Pick<AnalyticsEvent, 'at' | 'name' | 'props'>[] = [];
+
+  function release(): void {
+    const { stage, installId } = consent();
+    if (stage === 'loading') return;
+    for (const event of held.splice(0)) {
+      pass({ ...event, uid: newId(), sessionId: anonymousId.stamp(event.at), installId });
+    }
+  }
+
+  return {
+    release,
+    track(name, props) {
+      try {
+        if (!isEventName(name) || held.length >= MAX_EVENTS_IN_MEMORY) return;
+        held.push({ at: Math.floor(clock.now()), name, props: listedProps(name, props) });
+        release();
+      } catch {
+        // A lost event is better than a broken sync or purchase.
+      }
+    },
+  };
+}
