@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { AppFrame } from '@/components/layout/AppFrame';
 import { RootNavigator } from '@/components/layout/RootNavigator';
+import { UsageRecorder } from '@/components/privacy/UsageRecorder';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { usePremiumCheck } from '@/hooks/usePremium';
 import { runtime } from '@/lib/runtime/app-runtime';
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactElement {
       <AppFrame>
         <RootNavigator />
       </AppFrame>
+      <UsageRecorder />
     </QueryClientProvider>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Welcome } from '@/components/onboarding/Welcome';
+import { Onboarding } from '@/components/onboarding/Onboarding';
 
 export default function OnboardingRoute(): ReactElement {
-  return <Welcome />;
+  return <Onboarding />;
 }

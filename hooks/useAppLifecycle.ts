@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { scheduleBackgroundSync } from '@/lib/background/background-sync';
 import { checkOnline, ONLINE_KEY } from '@/lib/network/online';
 import { runtime } from '@/lib/runtime/app-runtime';
+import { mirrorConsent } from '@/stores/consent-store';
 import { followClock, updateMoment } from '@/stores/moment-store';
 import { mirrorSaved } from '@/stores/saved-store';
 
@@ -22,6 +23,7 @@ export function useAppLifecycle(): void {
     });
     const stops = [
       mirrorSaved(),
+      mirrorConsent(),
       followClock(),
       // A sync can end just after midnight, before the clock is next looked at.
       runtime.core.repository.subscribe(updateMoment),

@@ -20,7 +20,9 @@ export function usePurchase(onEnd?: (message: BillingMessage) => void): Purchase
     networkMode: 'always',
     async mutationFn(action: Action) {
       const run = action === 'buy' ? buyPremium : restorePremium;
-      return BILLING_MESSAGES[await run(runtime.core, billing)];
+      const outcome = await run(runtime.core, billing);
+      runtime.core.track('purchase.finished', { action, outcome });
+      return BILLING_MESSAGES[outcome];
     },
     onSuccess: (message) => onEnd?.(message),
   });

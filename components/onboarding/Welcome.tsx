@@ -3,31 +3,15 @@ import Layers from 'lucide-react-native/icons/layers';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { CurrencyRow } from '@/components/ui/CurrencyRow';
 import { FeatureRow } from '@/components/ui/FeatureRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAttempt } from '@/components/ui/useAttempt';
-import { useDisplayCurrency } from '@/hooks/useDisplayCurrency';
-import { runtime } from '@/lib/runtime/app-runtime';
 
-import { OnboardingStep } from './OnboardingStep';
+import { OnboardingStep, type StepProps } from './OnboardingStep';
 
-export function Welcome(): ReactElement {
-  const { currency } = useDisplayCurrency();
-  const { busy, run } = useAttempt();
-
+export function Welcome({ footer }: StepProps): ReactElement {
   return (
-    <OnboardingStep
-      headline={'All you earn,\nin one place.'}
-      footer={
-        <Button
-          label="Continue"
-          busy={busy}
-          onPress={() => void run(() => runtime.setDisplayCurrency(currency))}
-          testID="onboarding-continue"
-        />
-      }>
+    <OnboardingStep headline={'All you earn,\nin one place.'} footer={footer}>
       <FeatureRow
         glyph={Layers}
         title="Six kinds of source, one total"

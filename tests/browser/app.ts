@@ -43,6 +43,7 @@ export class App {
 
   async finishOnboarding() {
     await this.id('onboarding-continue').click();
+    await this.id('tracking-deny').click();
     await expect(this.page.getByText('No sources yet')).toBeVisible();
   }
 

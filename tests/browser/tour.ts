@@ -18,7 +18,8 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await look('onboarding');
   await open('display-currency', 'currency-search', 'currency');
   await close('currency-search');
-  await open('onboarding-continue', 'sample-data', 'dashboard-empty');
+  await open('onboarding-continue', 'tracking-deny', 'tracking');
+  await open('tracking-deny', 'sample-data', 'dashboard-empty');
   await open('tab-sources', 'add-source', 'sources-empty');
   await open('add-source', 'type-storefront', 'add-source');
   await open('type-adNetwork', 'field-label', 'google-form');
@@ -47,6 +48,9 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await open('open-rates', 'rate-KRW', 'rates');
   await open('rate-KRW', 'field-rate', 'own-rate');
   await close('field-rate');
+  await app.id('back').click();
+  await open('open-privacy', 'analytics-id', 'privacy');
+  await open('event', 'event-text', 'privacy-events');
   await app.id('back').click();
   await open('open-storage', 'back', 'storage');
   await app.id('back').click();

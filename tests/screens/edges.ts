@@ -53,6 +53,18 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(async () => {}),
 }));
 
+jest.mock('expo-tracking-transparency', () => {
+  const { phone } = jest.requireActual('./device');
+  return {
+    getTrackingPermissionsAsync: async () => ({ status: phone.trackingStatus }),
+    async requestTrackingPermissionsAsync() {
+      phone.prompts += 1;
+      if (phone.trackingStatus === 'undetermined') phone.trackingStatus = phone.promptAnswer;
+      return { status: phone.trackingStatus };
+    },
+  };
+});
+
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 // A relaunch makes a new runtime on the same edges, as a new process would.
@@ -65,7 +77,8 @@ jest.mock('@/lib/runtime/app-runtime', () => {
     },
     endProcess() {
       const { createRuntime } = jest.requireActual('@/lib/runtime/create-runtime');
-      current = createRuntime(jest.requireActual('@/lib/runtime/device-edges').deviceEdges);
+      const { deviceEdges } = jest.requireActual('@/lib/runtime/device-edges');
+      current = createRuntime({ ...deviceEdges, ...jest.requireActual('./device').phone.edges });
     },
   };
 });

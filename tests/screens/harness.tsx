@@ -12,6 +12,7 @@ let app;
 
 beforeEach(async () => {
   resetPhone();
+  AppState.currentState = 'active';
   await AsyncStorage.clear();
   jest.useFakeTimers({ now: new Date(NOW) });
   app = undefined;
@@ -82,6 +83,8 @@ export async function setAppState(state: 'active' | 'inactive' | 'background') {
 export async function onboard() {
   await launch();
   await press('onboarding-continue');
+  if (phone.edges.trackingAuthority === null) await press('tracking-deny');
+  else if (phone.trackingStatus === 'undetermined') await press('onboarding-continue');
 }
 
 /** Fills in Add source and presses Test connection. */
