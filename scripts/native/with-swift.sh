@@ -4,10 +4,7 @@ set -euo pipefail
 source "$(dirname "$0")/swift-root.sh"
 cd "$(dirname "$0")/../.."
 
-# Debian keeps swift-format here.
-tools=/usr/libexec/swift/bin
-
-if command -v swift >/dev/null; then PATH="$PATH:$tools" exec "$@"; fi
+if command -v swift >/dev/null; then exec "$@"; fi
 
 if [[ ! -f "$SWIFT_READY" ]]; then
   echo "Swift is missing. Put swift on PATH or, on Debian, run scripts/native/install-swift.sh as root." >&2
@@ -19,12 +16,12 @@ namespace=(--mount)
 
 # The mounts end with the command. Swift finds its own libraries through /proc.
 exec unshare "${namespace[@]}" bash -ec '
-  root="$1" tools="$2"
-  shift 2
+  root="$1"
+  shift
   mount --rbind /proc "$root/proc"
   mount --rbind /dev "$root/dev"
   mount -t tmpfs tmpfs "$root/tmp"
   mount --bind . "$root/mnt"
   PATH="$PATH:/usr/sbin" exec chroot "$root" \
-    env -i --chdir=/mnt HOME=/tmp LANG=C.UTF-8 PATH="/usr/bin:$tools" "$@"
-' with-swift "$SWIFT_ROOT" "$tools" "$@"
+    env -i --chdir=/mnt HOME=/tmp LANG=C.UTF-8 PATH=/usr/bin "$@"
+' with-swift "$SWIFT_ROOT" "$@"

@@ -25,7 +25,7 @@ const ALL = [...SHIPPED, ...find('tests/native/**/*.swift'), 'Package.swift'];
 
 describe('Swift', () => {
   const PARSE = ['swiftc', '-frontend', '-parse', '-parse-as-library'];
-  const LINT = ['swift-format', 'lint', '--strict'];
+  const LINT = ['swift', 'format', 'lint', '--strict'];
 
   test('every shipped file parses, and a broken one would not', async () => {
     await expect(withSwift([...PARSE, ...SHIPPED])).resolves.toBe('');
