@@ -1,7 +1,13 @@
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 
-import { WatchSettings } from '@/components/watch/WatchSettings';
+const WatchSettings = lazy(async () => {
+  return { default: (await import('@/components/glance-screens')).WatchSettings };
+});
 
 export default function WatchRoute(): ReactElement {
-  return <WatchSettings />;
+  return (
+    <Suspense>
+      <WatchSettings />
+    </Suspense>
+  );
 }

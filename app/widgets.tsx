@@ -1,7 +1,13 @@
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 
-import { WidgetGallery } from '@/components/widgets/WidgetGallery';
+const WidgetGallery = lazy(async () => {
+  return { default: (await import('@/components/glance-screens')).WidgetGallery };
+});
 
 export default function WidgetsRoute(): ReactElement {
-  return <WidgetGallery />;
+  return (
+    <Suspense>
+      <WidgetGallery />
+    </Suspense>
+  );
 }

@@ -10,30 +10,28 @@ import { PALETTES } from '@/lib/theme/tokens';
 const { text, muted, positive, thumb } = PALETTES.dark;
 
 export function CircularComplication({ accessory, testID }: AccessoryProps): ReactElement {
-  const { message, title, short, spoken } = accessory;
+  const { message, caption, amount, spoken } = accessory;
   return (
     <Picture
       label={spoken}
       testID={testID}
       className="size-[76px] items-center justify-center rounded-full bg-white/10 px-2">
-      <AccessoryMark accessory={accessory} size={message ? 24 : 11} />
+      <AccessoryMark accessory={accessory} size={message ? 20 : 11} />
       {!message && (
-        <>
-          <GlanceText size={17} weight="700" color={text}>
-            {short}
-          </GlanceText>
-          <GlanceText size={9} weight="600" color={muted}>
-            {title}
-          </GlanceText>
-        </>
+        <GlanceText size={16} weight="700" color={text}>
+          {amount.short}
+        </GlanceText>
       )}
+      <GlanceText size={9} weight="600" color={muted}>
+        {message?.word ?? caption}
+      </GlanceText>
     </Picture>
   );
 }
 
 /** The top left of a round dial: the figure in the corner, and its title along the rim. */
 export function CornerComplication({ accessory, testID }: AccessoryProps): ReactElement {
-  const { message, title, short, spoken } = accessory;
+  const { message, heading, amount, spoken } = accessory;
   return (
     <Picture label={spoken} testID={testID} className="size-[92px]">
       <Svg width={92} height={92} style={StyleSheet.absoluteFill}>
@@ -54,18 +52,21 @@ export function CornerComplication({ accessory, testID }: AccessoryProps): React
           fontFamily="sans-serif"
           textAnchor="middle">
           <TextPath href="#rim" startOffset="50%">
-            {message?.title ?? title}
+            {message?.word ?? heading}
           </TextPath>
         </SvgText>
       </Svg>
-      <View className="absolute -left-4 top-2.5 h-6 w-[76px] -rotate-45 flex-row items-center justify-center gap-0.5">
-        <AccessoryMark accessory={accessory} size={message ? 18 : 11} />
-        {!message && (
-          <GlanceText size={17} weight="700" color={text}>
-            {short}
+      {message ? (
+        <View className="absolute left-3 top-3">
+          <AccessoryMark accessory={accessory} size={18} />
+        </View>
+      ) : (
+        <View className="absolute -left-4 top-2.5 h-6 w-[76px] -rotate-45 items-center justify-center">
+          <GlanceText size={16} weight="700" color={text}>
+            {amount.short}
           </GlanceText>
-        )}
-      </View>
+        </View>
+      )}
     </Picture>
   );
 }

@@ -41,10 +41,10 @@ export function WatchPreview({ snapshot, shown }: WatchPreviewProps): ReactEleme
         ) : (
           <View className="grow justify-between gap-2 py-1">
             <View>
-              <GlanceText size={13} weight="600" color={palette.positive}>
+              <GlanceText size={13} weight="500" color={palette.muted}>
                 {TITLES.today}
               </GlanceText>
-              <GlanceText size={32} weight="700" color={palette.text} testID="watch-today">
+              <GlanceText size={34} weight="700" color={palette.text} testID="watch-today">
                 {marked(shown.today)}
               </GlanceText>
             </View>
@@ -58,7 +58,7 @@ export function WatchPreview({ snapshot, shown }: WatchPreviewProps): ReactEleme
                     </GlanceText>
                   </View>
                   <GlanceText size={14} weight="600" color={palette.text} testID={`watch-${name}`}>
-                    {marked(shown[name])}
+                    {marked(shown[name], 12)}
                   </GlanceText>
                 </View>
               ))}

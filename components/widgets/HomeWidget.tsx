@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { cn } from '@/components/ui/class-names';
 import { GlanceMessage } from '@/components/ui/glance/GlanceMessage';
 import { GlanceStatus } from '@/components/ui/glance/GlanceStatus';
-import { GlanceText } from '@/components/ui/glance/GlanceText';
+import { type GlanceSize, GlanceText } from '@/components/ui/glance/GlanceText';
 import { Picture } from '@/components/ui/glance/Picture';
 import { SparklineChart } from '@/components/ui/glance/SparklineChart';
 import { usePalette } from '@/hooks/usePalette';
@@ -40,7 +40,7 @@ export function HomeWidget({ size, snapshot, shown, titles }: HomeWidgetProps): 
   const message = widgetMessage(size, snapshot);
   const names = FIGURES_OF[size];
 
-  const row = (inRow: readonly FigureName[], fontSize: number): ReactElement => (
+  const row = (inRow: readonly FigureName[], fontSize: GlanceSize): ReactElement => (
     <View className="flex-row gap-3">
       {inRow.map((name) => (
         <View key={name} className="min-w-0 flex-1 gap-0.5">
@@ -52,7 +52,7 @@ export function HomeWidget({ size, snapshot, shown, titles }: HomeWidgetProps): 
             weight="700"
             color={palette.text}
             testID={`widget-${size}-${name}`}>
-            {marked(shown[name])}
+            {marked(shown[name], inRow.length > 2 ? 11 : 14)}
           </GlanceText>
         </View>
       ))}
@@ -71,12 +71,12 @@ export function HomeWidget({ size, snapshot, shown, titles }: HomeWidgetProps): 
         <>
           {size === 'large' ? (
             <>
-              {row(['today'], 36)}
-              {row(names.slice(1), 15)}
+              {row(['today'], 34)}
+              {row(names.slice(1), 16)}
               <SparklineChart sparkline={shown.sparkline} color={palette.chart} className="grow" />
             </>
           ) : (
-            row(names, 24)
+            row(names, 28)
           )}
           <GlanceStatus snapshot={snapshot} shown={shown} names={names} palette={palette} />
         </>

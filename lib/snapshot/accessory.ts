@@ -1,18 +1,21 @@
-import { ageOf, marked, type Message, spokenMessage, spokenSummary, TITLES } from './captions';
+import { ageOf, type Message, spokenMessage, spokenSummary, TITLES } from './captions';
 import type { Shown } from './pick-frame';
-import type { SnapshotContent } from './snapshot';
+import type { Amount, SnapshotContent } from './snapshot';
 
-/** Today's revenue for the smallest surfaces: complications and lock-screen widgets. */
+/** Today's revenue as Glance.swift words it for complications and lock-screen widgets. */
 export interface Accessory {
   /** Takes the place of all the rest. */
   readonly message: Message | null;
-  /** Made-up money is named in place of "Today", as there is no room for both. */
-  readonly title: string;
-  readonly full: string;
-  readonly short: string;
-  readonly status: string;
-  /** The figure is old, or the last sync failed. */
-  readonly hasWarning: boolean;
+  /** "Today", or "Sample" or "Test" for money that is not real. */
+  readonly caption: string;
+  /** What is amiss with the figure, other than its age. */
+  readonly fault: string | null;
+  /** The gravest caveat, for a surface with room for only one. */
+  readonly flag: string | null;
+  /** The caption with that caveat. */
+  readonly heading: string;
+  readonly amount: Amount;
+  readonly age: string;
   readonly spoken: string;
 }
 
@@ -21,13 +24,17 @@ export function accessoryOf(
   shown: Shown,
   message: Message | null
 ): Accessory {
+  const caption = snapshot.dataLabel?.split(' ')[0] ?? TITLES.today;
+  const fault = shown.today.isIncomplete ? 'Partial' : snapshot.warning;
+  const flag = shown.isStale ? 'Old' : fault;
   return {
     message,
-    title: snapshot.dataLabel ?? TITLES.today,
-    full: marked(shown.today),
-    short: marked(shown.today, 'short'),
-    status: ageOf(shown)?.text ?? snapshot.warning ?? '',
-    hasWarning: shown.isStale || snapshot.warning !== null,
+    caption,
+    fault,
+    flag,
+    heading: flag ? `${caption} · ${flag}` : caption,
+    amount: shown.today,
+    age: ageOf(shown)?.text ?? '',
     spoken: message ? spokenMessage(message) : spokenSummary(snapshot, shown, ['today']),
   };
 }

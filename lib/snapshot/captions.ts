@@ -30,10 +30,12 @@ export function datedTitles(day: Day | null, locale: string): Titles {
   };
 }
 
-/** What stands in place of the figures. */
+/** What stands in place of the figures. Notice.swift has the same words. */
 export interface Message {
   readonly title: string;
   readonly text: string;
+  /** For a round complication. */
+  readonly word?: string;
   /** Premium is what is missing. */
   readonly isLock?: true;
 }
@@ -50,17 +52,27 @@ const WIDGET_MESSAGES: Readonly<Record<SnapshotState, Message | null>> = {
 
 export const WATCH_MESSAGES: Readonly<Record<SnapshotState, Message | null>> = {
   ready: null,
-  noSources: { title: 'No sources yet', text: 'Add a source on iPhone.' },
-  locked: { title: 'Unlock on iPhone', text: 'Part of Premium.', isLock: true },
-  erased: { title: 'Data deleted', text: 'Add a source on iPhone to start again.' },
+  noSources: { title: 'No sources yet', text: 'Add a source on iPhone.', word: 'Set up' },
+  locked: { title: 'Unlock on iPhone', text: 'Part of Premium.', word: 'Unlock', isLock: true },
+  erased: {
+    title: 'Data deleted',
+    text: 'Add a source on iPhone to start again.',
+    word: 'Deleted',
+  },
 };
 
 export function widgetMessage(kind: WidgetKind, snapshot: SnapshotContent): Message | null {
   return snapshot.premium || isFree(kind) ? WIDGET_MESSAGES[snapshot.state] : PREMIUM_MESSAGE;
 }
 
-export function marked(amount: Amount, form: 'full' | 'short' = 'full'): string {
-  return amount.isIncomplete ? `${amount[form]}*` : amount[form];
+/** An amount longer than `room` characters is shortened, as it would shrink past reading. */
+export function fitted({ full, short }: Amount, room: number): string {
+  return full.length > room ? short : full;
+}
+
+/** The star leads to `caveatLine`. */
+export function marked(amount: Amount, room = 14): string {
+  return `${fitted(amount, room)}${amount.isIncomplete ? '*' : ''}`;
 }
 
 export interface StatusText {

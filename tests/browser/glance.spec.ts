@@ -48,7 +48,7 @@ for (const [colorScheme, width] of [
   ['dark', 320],
 ] as const) {
   test.describe(`${colorScheme} at ${width} points`, () => {
-    const viewport = { width, height: 1900 };
+    const viewport = { width, height: 1800 };
     test.use({ colorScheme, viewport, contextOptions: { reducedMotion: 'reduce' } });
 
     test('both screens fit, and axe finds no violation', async ({ app, page }, testInfo) => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Accessory } from '@/lib/snapshot/accessory';
+import { fitted } from '@/lib/snapshot/captions';
 import { PALETTES } from '@/lib/theme/tokens';
 
 import { Icon } from '../Icon';
@@ -25,25 +26,25 @@ interface AccessoryMarkProps extends AccessoryProps {
 
 /** The sign of a message or a warning, where there is one. */
 export function AccessoryMark({ accessory, size }: AccessoryMarkProps): ReactElement | null {
-  const { message, hasWarning } = accessory;
-  if (!message && !hasWarning) return null;
+  const { message, flag } = accessory;
+  if (!message && !flag) return null;
   return <Icon glyph={message ? glyphOf(message) : TriangleAlert} size={size} color={text} />;
 }
 
 export function InlineAccessory({ accessory, testID }: AccessoryProps): ReactElement {
-  const { message, title, short, spoken } = accessory;
+  const { message, heading, amount, spoken } = accessory;
   return (
     <Picture label={spoken} testID={testID} className="max-w-full flex-row items-center gap-1.5">
-      <AccessoryMark accessory={accessory} size={14} />
+      {message && <AccessoryMark accessory={accessory} size={14} />}
       <GlanceText size={16} weight="600" color={text}>
-        {message?.title ?? `${title} ${short}`}
+        {message?.title ?? `${heading} ${fitted(amount, 10)}`}
       </GlanceText>
     </Picture>
   );
 }
 
 export function RectangularAccessory({ accessory, testID }: AccessoryProps): ReactElement {
-  const { message, title, full, status, spoken } = accessory;
+  const { message, caption, fault, amount, age, spoken } = accessory;
   return (
     <Picture
       label={spoken}
@@ -51,17 +52,17 @@ export function RectangularAccessory({ accessory, testID }: AccessoryProps): Rea
       className="min-h-[76px] w-44 max-w-full justify-center rounded-control bg-white/10 px-3 py-2">
       <View className="flex-row items-center gap-1">
         <AccessoryMark accessory={accessory} size={13} />
-        <GlanceText size={message ? 15 : 13} weight="600" color={text}>
-          {message?.title ?? title}
+        <GlanceText size={message ? 14 : 12} weight="600" color={text}>
+          {message?.title ?? (fault ? `${caption} · ${fault}` : caption)}
         </GlanceText>
       </View>
       {!message && (
         <GlanceText size={22} weight="700" color={text}>
-          {full}
+          {fitted(amount, 14)}
         </GlanceText>
       )}
       <GlanceText wraps size={12} color={muted}>
-        {message?.text ?? status}
+        {message?.text ?? age}
       </GlanceText>
     </Picture>
   );

@@ -1,11 +1,27 @@
 import type { ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 
+import { cn } from '../class-names';
 import { FittedText } from '../FittedText';
 import { Text } from '../Text';
 
+// Classes, because fitting a line on the web starts by clearing its inline size.
+const SIZES = {
+  9: 'text-[9px]',
+  11: 'text-[11px]',
+  12: 'text-[12px]',
+  13: 'text-[13px]',
+  14: 'text-[14px]',
+  16: 'text-[16px]',
+  22: 'text-[22px] tracking-tight',
+  28: 'text-[28px] tracking-tight',
+  34: 'text-[34px] tracking-tight',
+} as const;
+
+export type GlanceSize = keyof typeof SIZES;
+
 interface GlanceTextProps {
-  size: number;
+  size: GlanceSize;
   color: string;
   weight?: TextStyle['fontWeight'];
   align?: TextStyle['textAlign'];
@@ -32,8 +48,8 @@ export function GlanceText({
       numeric
       naturalLeading
       allowFontScaling={false}
-      className="max-w-full shrink"
-      style={{ fontSize: size, color, fontWeight: weight, textAlign: align }}
+      className={cn('max-w-full shrink', SIZES[size])}
+      style={{ color, fontWeight: weight, textAlign: align }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
@@ -9,6 +9,10 @@ import {
   sparklinePaths,
 } from '@/lib/snapshot/sparkline-path';
 
+// Stretched to the chart's size, so that it needs no measuring.
+const WIDTH = 160;
+const HEIGHT = 40;
+
 interface SparklineChartProps {
   sparkline: Sparkline;
   color: string;
@@ -17,13 +21,17 @@ interface SparklineChartProps {
 }
 
 export function SparklineChart({ sparkline, color, className }: SparklineChartProps): ReactElement {
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { line, area } = sparklinePaths(sparkline, width, height);
+  const { line, area } = sparklinePaths(sparkline, WIDTH, HEIGHT);
 
   return (
-    <View className={className} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      {width > 0 && line !== '' && (
-        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+    <View className={className}>
+      {line !== '' && (
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}>
           <Path d={area} fill={color} fillOpacity={SPARKLINE_FILL_OPACITY} />
           <Path
             d={line}
@@ -32,6 +40,7 @@ export function SparklineChart({ sparkline, color, className }: SparklineChartPr
             strokeWidth={SPARKLINE_STROKE}
             strokeLinecap="round"
             strokeLinejoin="round"
+            vectorEffect="non-scaling-stroke"
           />
         </Svg>
       )}

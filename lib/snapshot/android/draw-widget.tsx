@@ -70,7 +70,12 @@ function drawFigures(
       {inRow.map((name) => (
         <FlexWidget key={name} style={{ width: 0, flex: 1 }}>
           <Line text={titles[name]} size={12} color={palette.muted} fontWeight="500" />
-          <Line text={marked(shown[name])} size={fontSize} color={palette.text} fontWeight="700" />
+          <Line
+            text={marked(shown[name], inRow.length > 2 ? 11 : 14)}
+            size={fontSize}
+            color={palette.text}
+            fontWeight="700"
+          />
         </FlexWidget>
       ))}
     </FlexWidget>
