@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { sleep } from '@/lib/clock/clock';
 import { DraftProblem } from '@/lib/connections/draft';
 import { toFault } from '@/lib/faults/fault';
 import { sendWithAxios } from '@/lib/http/axios-transport';
 import type { Overview } from '@/lib/overview/overview';
 import { createRuntime } from '@/lib/runtime/create-runtime';
-import { memoryKeychain } from '@/lib/secrets/keychain';
-import { memoryDisk } from '@/lib/storage/disk';
 
+import { terminalEdges } from '../terminal-edges';
 import { type ProbeOptions, readOptions, USAGE } from './options';
 import { jsonReport, remarks, textReport } from './report';
 import { UsageError } from './usage-error';
@@ -17,21 +14,14 @@ import { UsageError } from './usage-error';
 async function syncOnce(options: ProbeOptions): Promise<Overview> {
   const { origin, now, timeZone } = options;
   const runtime = createRuntime({
-    disk: memoryDisk(),
-    keychain: memoryKeychain(),
+    ...terminalEdges(),
     transport(request) {
       const url = origin ? request.url.replace(/^https:\/\/[^/]+/, origin) : request.url;
       return sendWithAxios({ ...request, url }, 'node');
     },
-    connectivity: { isOnline: async () => true, onChange: () => () => undefined },
     clock: { now: () => now ?? Date.now(), timeZone: () => timeZone, sleep },
-    newId: randomUUID,
     bundledRates: options.rates,
-    rateAddress: null,
     google: options.googleClientId ? { id: options.googleClientId, signIn: null } : null,
-    trackingAuthority: null,
-    analyticsAddress: null,
-    build: { version: '', platform: 'probe' },
   });
   await runtime.open();
   await runtime.setDisplayCurrency(options.currency);
