@@ -24,7 +24,7 @@ export function TrackingStep({ footer }: StepProps): ReactElement {
       <FeatureRow
         glyph={Undo2}
         title="Everything works either way"
-        text="Change your mind at any time in Settings → Privacy."
+        text="You can change your mind at any time, in Settings → Privacy."
       />
     </OnboardingStep>
   );

@@ -20,7 +20,7 @@ export function Welcome({ footer }: StepProps): ReactElement {
       <FeatureRow
         glyph={Lock}
         title="Your data stays on this device"
-        text="No account, and no server of ours. The app talks to your providers directly."
+        text="No account. The app talks to your providers directly, never through a server of ours."
       />
       <FeatureRow
         glyph={BadgeCheck}

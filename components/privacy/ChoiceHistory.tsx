@@ -39,7 +39,7 @@ export function ChoiceHistory(): ReactElement {
           <Row
             key={index}
             title={TITLES[purpose][answer]}
-            subtitle={`${time} · ${ORIGINS[origin]} · Notice ${notice}`}
+            subtitle={`${time} · ${ORIGINS[origin]} · Notice\u00a0${notice}`}
             testID="decision"
           />
         );

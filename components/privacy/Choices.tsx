@@ -14,6 +14,9 @@ export function Choices(): ReactElement {
   const { stage, sharing } = useConsent();
   const { run } = useAttempt();
   const { consent, collectorHost } = runtime.privacy;
+  const notice = collectorHost
+    ? `Sharing sends events like those below to ${collectorHost}, to improve the app. Unsent ones are kept for up to 7 days. `
+    : '';
 
   return (
     <>
@@ -26,13 +29,15 @@ export function Choices(): ReactElement {
       )}
       <RowGroup
         title="Your choices"
-        footer="A change works at once, and no feature depends on it. No amount, key or account name ever reaches an ad or an event.">
+        footer={`${notice}A change works at once, and no feature depends on it. No amount, key or account name ever reaches an ad or an event.`}>
         <TrackingRow />
         {collectorHost && (
           <SwitchRow
             glyph={ChartNoAxesColumn}
             title="Share usage data"
-            subtitle={`Sends events like those below to the publisher, at ${collectorHost}, to improve the app. Unsent ones are kept for up to 7 days.`}
+            subtitle={
+              sharing === 'granted' ? 'Events go to the publisher.' : 'No event leaves this device.'
+            }
             isOn={sharing === 'granted'}
             onChange={(isAllowed) => void run(() => consent.decide('sharing', isAllowed))}
             testID="sharing-choice"

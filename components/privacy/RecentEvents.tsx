@@ -12,7 +12,7 @@ function fateOf({ waiting, tally }: Activity, isShared: boolean): string {
   if (!isShared)
     return 'None is stored or sent while sharing is off. Tap one to see it as it would be sent.';
   const refused = tally.rejected > 0 ? `, ${tally.rejected} refused` : '';
-  return `${waiting.length} waiting, ${tally.accepted} sent${refused} since the app opened. None from before your yes is sent. Tap one to see it as it is sent.`;
+  return `${waiting.length} waiting. ${tally.accepted} sent${refused} since the app opened. None from before your yes is sent. Tap one to see it as it is sent.`;
 }
 
 interface RecentEventsProps {

@@ -50,10 +50,10 @@ export function createCollectorAnalytics(parts: CollectorParts): CollectorAnalyt
 
   /** Resolves to the least wait before another try, or to null where none is needed. */
   async function sendBatch(): Promise<number | null> {
-    if (!(await connectivity.isOnline())) return 0;
-    await parts.confirmConsent();
-    // This drops what has grown too old.
-    outbox.keepOnly(() => true);
+    const isOnline = await connectivity.isOnline();
+    if (isOnline) await parts.confirmConsent();
+    outbox.dropExpired();
+    if (!isOnline) return 0;
     // A request that held two ids would link them.
     const batch = outbox
       .events()

@@ -5,6 +5,7 @@ import type { WireFailure, WireReply } from '@/lib/http/transport';
 import type { AnalyticsEvent } from './analytics';
 import type { Props } from './catalogue';
 
+const SAFE_ORIGIN = /^(https:\/\/.+|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?)$/;
 const SEVERITY_INFO = 9;
 /** Unlike a provider's, a collector's 500 is final. */
 const RETRIED_STATUSES = [429, 502, 503, 504];
@@ -19,9 +20,14 @@ export type Verdict = { readonly retryAfter: number } | { readonly rejected: num
 
 /** Null unless the address is HTTPS or on this machine. */
 export function logsUrlOf(address: string): string | null {
-  const isSafe =
-    /^(https:\/\/[^/@?#]+|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?)(\/[^?#]*)?$/;
-  return isSafe.test(address) ? `${address.replace(/(\/v1\/logs)?\/*$/, '')}/v1/logs` : null;
+  try {
+    const { origin, pathname } = new URL(address);
+    return SAFE_ORIGIN.test(origin)
+      ? `${origin}${pathname.replace(/(\/v1\/logs)?\/*$/, '')}/v1/logs`
+      : null;
+  } catch {
+    return null;
+  }
 }
 
 function attributesOf(props: Props): object[] {
@@ -31,29 +37,38 @@ function attributesOf(props: Props): object[] {
   }));
 }
 
-function logRecordOf({ uid, at, name, props, sessionId, installId }: AnalyticsEvent): object {
+function eventFields({ uid, props, sessionId, installId }: AnalyticsEvent): Props {
   return {
-    timeUnixNano: `${at}000000`,
+    'log.record.uid': uid,
+    'session.id': sessionId,
+    ...(installId && { 'app.installation.id': installId }),
+    ...props,
+  };
+}
+
+function buildFields({ version, platform }: AppBuild): Props {
+  return { 'service.name': 'creator-revenue', 'service.version': version, 'os.name': platform };
+}
+
+/** All that a request tells of one event beside its name, for people to read. */
+export function fieldsOf(event: AnalyticsEvent, build: AppBuild): Props {
+  return { time: new Date(event.at).toISOString(), ...eventFields(event), ...buildFields(build) };
+}
+
+function logRecordOf(event: AnalyticsEvent): object {
+  return {
+    timeUnixNano: `${event.at}000000`,
     severityNumber: SEVERITY_INFO,
-    eventName: name,
+    eventName: event.name,
     // Some viewers show no `eventName`.
-    body: { stringValue: name },
-    attributes: attributesOf({
-      'log.record.uid': uid,
-      'session.id': sessionId,
-      ...(installId && { 'app.installation.id': installId }),
-      ...props,
-    }),
+    body: { stringValue: event.name },
+    attributes: attributesOf(eventFields(event)),
   };
 }
 
 /** The body of an OTLP/HTTP JSON request. */
 export function encodeLogs(events: readonly AnalyticsEvent[], build: AppBuild): string {
-  const attributes = attributesOf({
-    'service.name': 'creator-revenue',
-    'service.version': build.version,
-    'os.name': build.platform,
-  });
+  const attributes = attributesOf(buildFields(build));
   const scope = { name: 'analytics', version: '1' };
   const scopeLogs = [{ scope, logRecords: events.map(logRecordOf) }];
   return JSON.stringify({ resourceLogs: [{ resource: { attributes }, scopeLogs }] });

@@ -33,6 +33,7 @@ const outboxSchema = v.object({ permit: v.string(), events: v.array(v.unknown())
 export interface Outbox extends Analytics {
   /** Starts afresh under this yes, or under none. Stored events stay only if they are its own. */
   open(permit: string | null, isKept: (event: AnalyticsEvent) => boolean): Promise<void>;
+  dropExpired(): void;
   /** Writes now what would be written shortly. Never rejects. */
   save(): Promise<void>;
 }
@@ -88,6 +89,11 @@ export function createOutbox(disk: Disk, clock: Clock): Outbox {
 
   const save = (): Promise<void> => inTurn(write);
 
+  function keepOnly(isKept: (event: AnalyticsEvent) => boolean): void {
+    narrow(isKept);
+    void save();
+  }
+
   return {
     save,
     events: () => events,
@@ -114,9 +120,7 @@ export function createOutbox(disk: Disk, clock: Clock): Outbox {
         return save();
       });
     },
-    keepOnly(isKept) {
-      narrow(isKept);
-      void save();
-    },
+    keepOnly,
+    dropExpired: () => keepOnly(() => true),
   };
 }

@@ -43,7 +43,8 @@ export function createConsentKeeper(disk: Disk): ConsentKeeper {
     },
     change(next) {
       for (const part of stage === 'ready' ? PARTS : []) {
-        if (record[part] && !next[part]) void savePart(disk, part, null);
+        const isGone = part === 'decisions' ? !next[part] : next[part] !== record[part];
+        if (record[part] && isGone) void savePart(disk, part, null);
       }
       record = next;
     },

@@ -3,7 +3,7 @@ import { createAnonymousId } from '@/lib/analytics/anonymous-id';
 import type { Track } from '@/lib/analytics/catalogue';
 import { createCollectorAnalytics, type Tally } from '@/lib/analytics/collector';
 import { createGate } from '@/lib/analytics/gate';
-import { encodeLogs, logsUrlOf } from '@/lib/analytics/otlp';
+import { logsUrlOf } from '@/lib/analytics/otlp';
 import { createOutbox } from '@/lib/analytics/outbox';
 import { type Consent, createConsent } from '@/lib/consent/consent';
 
@@ -26,8 +26,6 @@ export interface Privacy {
   /** Null in a build with no collector. */
   readonly collectorHost: string | null;
   activity(): Activity;
-  /** The request that would carry this event alone. */
-  wireTextOf(event: AnalyticsEvent): string;
   /** Tells of each change of consent, and each event recorded or delivered. */
   subscribe(listener: () => void): () => void;
   resetId(): Promise<void>;
@@ -37,7 +35,7 @@ export interface Privacy {
 }
 
 export function createPrivacy(edges: Edges): Privacy {
-  const { clock, newId, build } = edges;
+  const { clock, newId } = edges;
   const url = edges.analyticsAddress ? logsUrlOf(edges.analyticsAddress) : null;
   const listeners = new Set<() => void>();
   const notify = (): void => listeners.forEach((listener) => listener());
@@ -87,14 +85,14 @@ export function createPrivacy(edges: Edges): Privacy {
     collectorHost: url && new URL(url).host,
     activity() {
       const waiting = [...outbox.events()];
+      const recent = new Set(memory.events());
       return {
         id: consent.current().installId ?? anonymousId.peek(clock.now()),
-        events: [...new Set([...waiting, ...memory.events()])].reverse(),
+        events: [...waiting.filter((event) => !recent.has(event)), ...recent].reverse(),
         waiting,
         tally: collector?.tally(),
       };
     },
-    wireTextOf: (event) => encodeLogs([event], build),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -50,7 +50,7 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await close('field-rate');
   await app.id('back').click();
   await open('open-privacy', 'analytics-id', 'privacy');
-  await open('event', 'event-text', 'privacy-events');
+  await open('event', 'show-request', 'privacy-events');
   await app.id('back').click();
   await open('open-storage', 'back', 'storage');
   await app.id('back').click();
