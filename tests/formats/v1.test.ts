@@ -2,13 +2,14 @@ import { expect, test } from 'vitest';
 
 import { isDocumentName } from '@/lib/storage/documents';
 
+import { COLLECTOR } from '../fakes/collector';
 import { createDevice } from '../support/device';
 import { connectionsOf, sourcesOf } from '../support/shop';
 // Made-up data, saved by the app on 6 January in Seoul, halfway through a change of key.
 // Phones hold data like it, so never change a record here. A new document adds one under "disk".
 import copy from './v1.json';
 
-async function openCopy(more = {}) {
+async function openCopy(more = {}, edges = {}) {
   const device = createDevice({
     transport: async () => 'unreachable',
     now: '2027-01-06T03:00Z',
@@ -21,7 +22,7 @@ async function openCopy(more = {}) {
   for (const [items, saved] of places) {
     for (const [key, value] of Object.entries(saved)) items.set(key, JSON.stringify(value));
   }
-  return { device, app: await device.launch() };
+  return { device, app: await device.launch(edges) };
 }
 
 test('format 1 opens whole: written again, it has lost nothing', async () => {
@@ -66,4 +67,22 @@ test('format 1’s mark of an unfinished Delete all data is obeyed', async () =>
   const { app, device } = await openCopy({ erasing: { format: 1, data: true } });
   await app.wake();
   expect([connectionsOf(app), device.keychainItems.size]).toEqual([[], 0]);
+});
+
+test('format 1 keeps the choices, the id and the queue of events', async () => {
+  // Time stands still, so nothing leaves the queue.
+  const clock = {
+    now: () => Date.parse('2027-01-06T03:00Z'),
+    timeZone: () => 'UTC',
+    sleep: () => new Promise(() => {}),
+  };
+  const { app } = await openCopy(copy.privacy, { clock, analyticsAddress: COLLECTOR });
+  await app.privacy.consent.refresh();
+  await app.privacy.flush();
+  expect(app.privacy.consent.current()).toMatchObject({
+    sharing: 'granted',
+    installId: copy.privacy['consent.tracking'].data,
+    decisions: copy.privacy['consent.decisions'].data,
+  });
+  expect(app.privacy.activity().waiting).toEqual(copy.privacy['analytics.outbox'].data.events);
 });
