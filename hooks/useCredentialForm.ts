@@ -1,9 +1,10 @@
 import { useFormik } from 'formik';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { Connection } from '@/lib/connections/connection';
-import { type DraftField, DraftProblem } from '@/lib/connections/draft';
+import { type DraftField, DraftProblem, tidyDraft } from '@/lib/connections/draft';
 import { draftSchema } from '@/lib/connections/draft-schema';
+import { type HistoryChoice, isOnlyRenaming } from '@/lib/connections/edit';
 import { toFault } from '@/lib/faults/fault';
 import { runtime } from '@/lib/runtime/app-runtime';
 import type { Provider } from '@/lib/sources/kit/provider';
@@ -16,6 +17,11 @@ interface FieldBinding {
   onSubmitEditing(): void;
 }
 
+export interface HistoryQuestion {
+  readonly isCertain: boolean;
+  answer(choice: HistoryChoice): void;
+}
+
 export interface CredentialForm {
   field(name: DraftField): FieldBinding;
   submit(): void;
@@ -25,6 +31,9 @@ export interface CredentialForm {
   readonly isDirty: boolean;
   /** An empty key field keeps the saved key. */
   readonly hasSavedKey: boolean;
+  /** Saving will test nothing. */
+  readonly isRenaming: boolean;
+  readonly question: HistoryQuestion | null;
 }
 
 /** Adds a connection, or changes `editing`. Leaving the form ends a test that is under way. */
@@ -36,6 +45,13 @@ export function useCredentialForm(
   const hasSavedKey = editing !== undefined && editing.lastError?.kind !== 'keyMissing';
   const attempt = useRef<AbortController>(null);
   useEffect(() => () => attempt.current?.abort(), []);
+
+  const [question, setQuestion] = useState<HistoryQuestion | null>(null);
+  function ask(isCertain: boolean): Promise<HistoryChoice> {
+    return new Promise<HistoryChoice>((answer) => setQuestion({ isCertain, answer })).finally(() =>
+      setQuestion(null)
+    );
+  }
 
   const form = useFormik<Record<DraftField, string>>({
     initialValues: {
@@ -51,7 +67,7 @@ export function useCredentialForm(
       const { signal } = (attempt.current = new AbortController());
       setStatus(undefined);
       try {
-        if (editing) await runtime.editConnection(editing.id, draft, signal);
+        if (editing) await runtime.editConnection(editing.id, draft, signal, ask);
         else await runtime.addConnection(provider.type, draft, signal);
         if (!signal.aborted) onSaved();
       } catch (error) {
@@ -82,5 +98,7 @@ export function useCredentialForm(
     isTesting: form.isSubmitting,
     isDirty: form.dirty,
     hasSavedKey,
+    isRenaming: editing !== undefined && isOnlyRenaming(editing, tidyDraft(provider, form.values)),
+    question,
   };
 }

@@ -13,6 +13,7 @@ import type { Connection } from '@/lib/connections/connection';
 import type { Provider } from '@/lib/sources/kit/provider';
 
 import { GoogleSignIn } from './GoogleSignIn';
+import { HistoryDialog } from './HistoryDialog';
 import { KeyFields } from './KeyFields';
 
 interface CredentialSheetProps {
@@ -35,10 +36,7 @@ export function CredentialSheet({
   const { guarded, dialog } = useDiscardGuard(form.isDirty);
   const auth = editing?.mode === 'sample' ? null : provider.auth;
   const label = form.field('label');
-  const isRenaming =
-    form.hasSavedKey &&
-    form.field('secret').value === '' &&
-    form.field('accountRef').value === editing?.account.ref;
+  const { isRenaming } = form;
   // Beside Google's button, Save appears only once there is a new label to save.
   const canSubmit = auth?.kind !== 'oauthRefresh' || (isRenaming && form.isDirty);
 
@@ -85,6 +83,7 @@ export function CredentialSheet({
             : `The key stays in this device’s keychain, and is sent only to ${provider.name}.`}
         </Text>
       )}
+      <HistoryDialog question={form.question} />
       {dialog}
     </Sheet>
   );

@@ -8,16 +8,15 @@ import { providerOf } from '@/lib/sources/registry';
 import type { Writer } from '@/lib/storage/repository';
 import { providerAdapter } from '@/lib/sync/adapters';
 import { applyReading, type Reading, takeReading } from '@/lib/sync/reading';
-import { cancelSync } from '@/lib/sync/syncer';
 
-import { type Connection, findSource, type Source, withConnection } from './connection';
+import { type Connection, type Source, withConnection } from './connection';
 import { type Draft, requireValid, tidyDraft } from './draft';
 import { requireFreeSlot, requireNew } from './guards';
 import { distinctLabel } from './naming';
 import { removeSamples } from './samples';
 
 /** "Test connection": one whole fetch, which becomes the first sync if it is saved. */
-async function testDraft(
+export async function testDraft(
   core: Core,
   provider: Provider,
   draft: Draft,
@@ -30,7 +29,7 @@ async function testDraft(
 }
 
 /** The record's write is the moment of change: see `Vault`. */
-async function saveWithSecret(
+export async function saveWithSecret(
   core: Core,
   writer: Writer,
   { source, draft, signal }: { source: Source; draft: Draft; signal?: AbortSignal }
@@ -58,7 +57,7 @@ async function saveWithSecret(
 
 type Identity = Pick<Connection, 'id' | 'type' | 'label' | 'enabled' | 'createdAt'>;
 
-function firstRead(core: Core, slot: number, identity: Identity, reading: Reading): Source {
+export function firstRead(core: Core, slot: number, identity: Identity, reading: Reading): Source {
   const { account, report } = reading.batch;
   const connection: Connection = {
     ...identity,
@@ -94,53 +93,5 @@ export async function addConnection(
     // Any that stay are in no total, and go at the next launch.
     await removeSamples(core, writer).catch(() => undefined);
     return source.connection;
-  });
-}
-
-function requireSource({ repository }: Core, id: string): Source {
-  const source = findSource(repository.current().sources, id);
-  if (!source) throw new Fault('unexpected', 'This source has been deleted.');
-  return source;
-}
-
-/** An empty secret keeps the saved one. Where only the label changes, nothing is fetched. */
-export async function editConnection(
-  core: Core,
-  id: string,
-  typed: Draft,
-  signal?: AbortSignal
-): Promise<void> {
-  const { repository, vault } = core;
-  const before = requireSource(core, id);
-  const provider = providerOf(before.connection.type);
-  const tidied = tidyDraft(provider, typed);
-  const { label } = tidied;
-  const keepsAccount =
-    !provider.auth.account || tidied.accountRef === before.connection.account.ref;
-  if (before.connection.mode === 'sample' || (tidied.secret === '' && keepsAccount)) {
-    requireValid(provider, tidied, ['label']);
-    return repository.exclusively((writer) => {
-      return writer.putSource(withConnection(requireSource(core, id), { label }));
-    });
-  }
-
-  const savedSecret = (await repository.exclusively(() => vault.read(before)))?.value ?? '';
-  const draft = { ...tidied, secret: tidied.secret || savedSecret };
-  const reading = await testDraft(core, provider, draft, { exceptId: id, signal });
-
-  await repository.exclusively(async (writer) => {
-    const old = requireSource(core, id);
-    const fresh = firstRead(core, old.slot, { ...old.connection, label }, reading);
-    const { account, mode, credentialId } = fresh.connection;
-    const isSameAccount =
-      (draft.secret === savedSecret && keepsAccount && !provider.auth.account) ||
-      (account.ref !== '' &&
-        account.ref === old.connection.account.ref &&
-        mode === old.connection.mode);
-    const source = isSameAccount
-      ? applyReading(withConnection(old, { label, credentialId }), reading)
-      : fresh;
-    await saveWithSecret(core, writer, { source, draft, signal });
-    cancelSync(core, id);
   });
 }

@@ -1,9 +1,10 @@
 import { QueryClient } from '@tanstack/query-core';
 
 import { dayAt } from '@/lib/calendar/zone';
-import { addConnection, editConnection } from '@/lib/connections/connect';
+import { addConnection } from '@/lib/connections/connect';
 import type { Connection } from '@/lib/connections/connection';
 import type { Draft } from '@/lib/connections/draft';
+import { type AskAboutHistory, editConnection } from '@/lib/connections/edit';
 import { deleteAllData, deleteConnection, setEnabled } from '@/lib/connections/manage';
 import { recover } from '@/lib/connections/recover';
 import { addSamples, removeSamples } from '@/lib/connections/samples';
@@ -36,7 +37,12 @@ export interface Runtime {
   syncOne(id: string, sampleStatus?: number): Promise<SyncOutcome>;
 
   addConnection(type: SourceType, draft: Draft, signal?: AbortSignal): Promise<Connection>;
-  editConnection(id: string, draft: Draft, signal?: AbortSignal): Promise<void>;
+  editConnection(
+    id: string,
+    draft: Draft,
+    signal?: AbortSignal,
+    ask?: AskAboutHistory
+  ): Promise<void>;
   setEnabled(id: string, enabled: boolean): Promise<void>;
   deleteConnection(id: string): Promise<void>;
   addSamples(): Promise<void>;
