@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { type Day, firstOfMonth, shiftDay } from '@/lib/calendar/day';
 import { formatDay } from '@/lib/calendar/format';
+import { dayAt, dayStart } from '@/lib/calendar/zone';
+import type { Source } from '@/lib/connections/connection';
 import { KEPT_DAYS } from '@/lib/history/merge';
 import { deviceLocale } from '@/lib/locale/device-locale';
 import type { CurrencyCode } from '@/lib/money/currencies';
@@ -20,7 +22,7 @@ import { isSamePair, type OwnRate } from '@/lib/rates/rate-book';
 import { readTypedRate } from '@/lib/rates/typed-rate';
 import type { Viewpoint } from '@/lib/totals/viewpoint';
 
-import { useSaved } from './useSaved';
+import { useSaved, useSources } from './useSaved';
 
 type Start = 'today' | 'month' | 'all';
 
@@ -49,6 +51,12 @@ function firstDayOf(start: Start, today: Day): Day {
   return start === 'month' ? firstOfMonth(today) : shiftDay(today, -KEPT_DAYS);
 }
 
+/** An amount takes the rate of its source's date, which can be the day before the local one. */
+function earliestDateOf(day: Day, timeZone: string, sources: readonly Source[]): Day {
+  const dates = sources.map(({ history }) => dayAt(dayStart(day, timeZone), history.timeZone));
+  return dates.reduce((earliest, date) => (date < earliest ? date : earliest), day);
+}
+
 function isFarFrom(a: Ratio, b: Ratio): boolean {
   const twice = wholeRatio(2);
   return isLess(multiply(a, twice), b) || isLess(multiply(b, twice), a);
@@ -72,7 +80,7 @@ export function useOwnRateForm(
   const typed = readTypedRate(text, decimalMark);
   const rate = 'rate' in typed ? typed.rate : null;
   const value = rate === null ? null : parseDecimal(rate);
-  const date = firstDayOf(start, view.today);
+  const date = earliestDateOf(firstDayOf(start, view.today), view.timeZone, useSources());
   const [next] = useSaved(({ ownRates }) => ownRates)
     .filter((it) => isSamePair(it, from, to) && it.date > date)
     .map((it) => it.date)

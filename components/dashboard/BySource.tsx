@@ -9,7 +9,7 @@ import { type Period, rangeOf } from '@/lib/calendar/periods';
 import { findSource } from '@/lib/connections/connection';
 import { formatPercent } from '@/lib/money/format';
 import type { Overview } from '@/lib/overview/overview';
-import { caveatOf, figureText } from '@/lib/overview/wording';
+import { caveatOf, partText } from '@/lib/overview/wording';
 import { splitBySource } from '@/lib/totals/breakdown';
 
 import { SourcePartRow } from './SourcePartRow';
@@ -41,7 +41,7 @@ export function BySource({ overview }: BySourceProps): ReactElement {
               <SourcePartRow
                 key={id}
                 connection={connection}
-                amount={figureText(figure, view.currency, locale)}
+                amount={partText(figure, view.currency, locale)}
                 share={share && formatPercent(share, locale)}
                 caveat={caveatOf(figure)}
               />

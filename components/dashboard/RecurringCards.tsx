@@ -7,9 +7,10 @@ import { FigureCell, needsFullWidth } from '@/components/ui/FigureCell';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useMoment';
 import { formatDay } from '@/lib/calendar/format';
-import { formatCount, formatMoney } from '@/lib/money/format';
+import { formatCount } from '@/lib/money/format';
+import { lagOf } from '@/lib/overview/lag';
 import type { Overview } from '@/lib/overview/overview';
-import { DASH, notConvertedText } from '@/lib/overview/wording';
+import { DASH, notConvertedText, partText } from '@/lib/overview/wording';
 import { changeBetween } from '@/lib/totals/trends';
 
 import { ChangeBadge, MoneyChange } from './ChangeBadge';
@@ -25,11 +26,14 @@ export function RecurringCards({ overview }: RecurringCardsProps): ReactElement 
   const since = earlier ? `since ${formatDay(earlier.day, locale)}` : '';
   const gained = subscribers - (earlier?.subscribers ?? subscribers);
   const isConverted = mrr.notConverted.length + (earlier?.mrr.notConverted.length ?? 0) === 0;
-  const mrrText = isKnown ? formatMoney(mrr.minor, currency, locale) : DASH;
+  const mrrText = partText({ ...mrr, isKnown }, currency, locale);
+  const reporting = overview.counted.filter(({ history }) => history.snapshots.length > 0);
+  const doubt =
+    isKnown && overview.unreadable > 0 ? 'Incomplete' : lagOf(reporting, overview.view, locale);
   const half = needsFullWidth(mrrText) ? undefined : 'flex-1';
   const noSource = !isKnown && (
     <Text variant="caption" tone="muted">
-      Needs a subscription source
+      No subscription source is counted
     </Text>
   );
 
@@ -38,7 +42,7 @@ export function RecurringCards({ overview }: RecurringCardsProps): ReactElement 
       <Card className={half}>
         <FigureCell label="MRR" text={mrrText} testID="total-mrr">
           {noSource}
-          <Caveat text={notConvertedText(mrr)} />
+          <Caveat text={notConvertedText(mrr) ?? doubt} />
           {earlier && isConverted && (
             <MoneyChange
               change={changeBetween(earlier.mrr, mrr)}
@@ -54,6 +58,7 @@ export function RecurringCards({ overview }: RecurringCardsProps): ReactElement 
           text={isKnown ? formatCount(subscribers, locale) : DASH}
           testID="total-subscribers">
           {noSource}
+          <Caveat text={doubt} />
           {earlier && (
             <ChangeBadge
               direction={gained}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useMoment';
 import { formatDayRange } from '@/lib/calendar/format';
 import { formatWholeMoney } from '@/lib/money/format';
+import { lagOf } from '@/lib/overview/lag';
 import type { Overview } from '@/lib/overview/overview';
 import { caveatOf, figureText } from '@/lib/overview/wording';
 import { trendsFor } from '@/lib/totals/trends';
@@ -34,6 +35,7 @@ export function RevenueCard({ overview }: RevenueCardProps): ReactElement {
       currency={currency}
       mode={mode}
       unreadable={unreadable}
+      lag={lagOf(overview.counted, view, locale)}
       context={{
         today: (
           <Text variant="label" tone="muted" numeric testID="yesterday">

@@ -62,7 +62,7 @@ export function RateList(): ReactElement {
                   </>
                 }
                 chevron
-                onPress={() => router.push(`/rate/${currency}`)}
+                onPress={() => router.navigate(`/rate/${currency}`)}
                 testID={`rate-${currency}`}
               />
             );

@@ -24,6 +24,8 @@ interface PeriodsCardProps {
   mode: MoneyMode;
   /** Sources missing from every figure, because their saved data cannot be read. */
   unreadable?: number;
+  /** How old the longer periods are, where a source has not synced today. */
+  lag: string | null;
   /** What to show below each figure. */
   context: Record<Period, ReactNode>;
   footer?: ReactNode;
@@ -36,6 +38,7 @@ export function PeriodsCard({
   currency,
   mode,
   unreadable,
+  lag,
   context,
   footer,
   idPrefix,
@@ -56,7 +59,7 @@ export function PeriodsCard({
         isHero={isToday}
         corner={isToday && modeLabel && <Badge label={modeLabel} tone="warning" />}
         testID={`${idPrefix}-${ID_SUFFIXES[period]}`}>
-        <Caveat text={caveatOf(totals[period], unreadable)} />
+        <Caveat text={caveatOf(totals[period], unreadable) ?? (isToday ? null : lag)} />
         {context[period]}
         {isToday && totals.tomorrow.minor !== 0n && (
           <Text variant="caption" tone="muted" numeric>

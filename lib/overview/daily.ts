@@ -9,6 +9,7 @@ import type { SourceType } from '@/lib/sources/kit/adapter';
 import { type DayFigure, splitByDay, splitBySource } from '@/lib/totals/breakdown';
 import { chartScale } from '@/lib/totals/chart-scale';
 
+import { lagOf } from './lag';
 import type { Overview } from './overview';
 import { caveatOf, DASH, figureText } from './wording';
 
@@ -67,7 +68,6 @@ export function dailyChartOf(overview: Overview, locale: string): DailyChartData
     ([name, it]) =>
       it ? ` ${name} ${money(it.figure.minor)} on ${formatDay(it.day, locale)}.` : ''
   );
-  const lastKnown = known.length < days.length && known[known.length - 1];
 
   return {
     days,
@@ -81,9 +81,7 @@ export function dailyChartOf(overview: Overview, locale: string): DailyChartData
       .filter((_, index) => index % 9 === 0)
       .map(({ day }) => (day === view.today ? 'Today' : formatDay(day, locale))),
     average,
-    caveat:
-      caveatOf(totals.last28, unreadable) ??
-      (lastKnown ? `Not synced after ${formatDay(lastKnown.day, locale)}` : null),
+    caveat: caveatOf(totals.last28, unreadable) ?? lagOf(overview.counted, view, locale),
     summary: `Revenue by day for the last 28 days. Average ${average}.${extremes.join('')}`,
   };
 }

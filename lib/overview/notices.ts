@@ -83,6 +83,7 @@ function oldRates({ totals, view }: Overview, locale: string): Found {
   const [oldest] = [totals.month, totals.last28, totals.recurring.mrr]
     .flatMap((sum) => sum.conversions)
     .flatMap(({ from }) => view.conversion(from, view.today)?.date ?? [])
+    .concat(totals.today.conversions.map(({ date }) => date))
     .sort();
   if (!oldest || daysBetween(oldest, view.today) <= OLDEST_FRESH_RATE_DAYS) return null;
   const text = `Exchange rates are from ${formatDay(oldest, locale, 'full')}`;

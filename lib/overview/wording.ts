@@ -46,6 +46,16 @@ export function figureText(figure: Figure, currency: CurrencyCode, locale: strin
   return figure.isKnown ? formatMoney(figure.minor, currency, locale) : DASH;
 }
 
+/** For one source's part, or MRR: where none of it could be converted, zero would mislead. */
+export function partText(
+  part: Sum & Pick<Figure, 'isKnown'>,
+  currency: CurrencyCode,
+  locale: string
+): string {
+  const isAllLeftOut = part.notConverted.length > 0 && part.exact.numerator === 0n;
+  return part.isKnown && !isAllLeftOut ? formatMoney(part.minor, currency, locale) : DASH;
+}
+
 export function notConvertedText({ notConverted }: Pick<Sum, 'notConverted'>): string | null {
   if (notConverted.length === 0) return null;
   const names =

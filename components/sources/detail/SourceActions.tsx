@@ -48,7 +48,7 @@ export function SourceActions({ connection }: SourceActionsProps): ReactElement 
           leading={<IconDisc glyph={KeyRound} />}
           title={mode === 'sample' ? 'Edit label' : 'Edit credentials'}
           chevron
-          onPress={() => router.push(`/edit-source/${id}`)}
+          onPress={() => router.navigate(`/edit-source/${id}`)}
           testID="edit-source"
         />
         <Row

@@ -13,6 +13,7 @@ import { useLocale } from '@/hooks/useMoment';
 import { useOverview } from '@/hooks/useOverview';
 import { useSource } from '@/hooks/useSaved';
 import { titleOf } from '@/lib/connections/naming';
+import { lagOf } from '@/lib/overview/lag';
 import { remarksOn, sourceAccountOf } from '@/lib/overview/source-account';
 import { latestSnapshot } from '@/lib/totals/recurring';
 
@@ -60,7 +61,12 @@ export function SourceDetail({ id }: SourceDetailProps): ReactElement | null {
             {connection.enabled && connection.lastError && (
               <SourceTrouble connection={connection} error={connection.lastError} />
             )}
-            <SourceFigures account={account} currency={view.currency} mode={connection.mode} />
+            <SourceFigures
+              account={account}
+              currency={view.currency}
+              mode={connection.mode}
+              lag={lagOf([source], view, locale)}
+            />
             {remarksOn(source, overview, locale).map(({ text, tone }) => (
               <Callout
                 key={text}

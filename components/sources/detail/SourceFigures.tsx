@@ -16,10 +16,11 @@ interface SourceFiguresProps {
   account: SourceAccount;
   currency: CurrencyCode;
   mode: MoneyMode;
+  lag: string | null;
 }
 
 /** The hero card again: converted, with the amounts in their own currencies below. */
-export function SourceFigures({ account, currency, mode }: SourceFiguresProps): ReactElement {
+export function SourceFigures({ account, currency, mode, lag }: SourceFiguresProps): ReactElement {
   const locale = useLocale();
 
   function native(period: Period): ReactElement[] {
@@ -41,6 +42,7 @@ export function SourceFigures({ account, currency, mode }: SourceFiguresProps): 
       totals={account.totals}
       currency={currency}
       mode={mode}
+      lag={lag}
       context={{ today: native('today'), month: native('month'), last28: native('last28') }}
     />
   );

@@ -29,7 +29,7 @@ export function SourceTrouble({ connection, error }: SourceTroubleProps): ReactE
       {needsCredentials(error.kind) && mode !== 'sample' ? (
         <Button
           label={providerOf(type).auth.kind === 'apiKey' ? 'Enter the key' : 'Sign in again'}
-          onPress={() => router.push(`/edit-source/${id}`)}
+          onPress={() => router.navigate(`/edit-source/${id}`)}
           testID="source-cure"
         />
       ) : (

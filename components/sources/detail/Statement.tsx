@@ -48,7 +48,7 @@ export function Statement({ statement, displayCurrency }: StatementProps): React
           title={rates?.title ?? 'Add a rate'}
           subtitle={rates?.detail}
           chevron
-          onPress={() => router.push(`/rate/${currency}`)}
+          onPress={() => router.navigate(`/rate/${currency}`)}
         />
       )}
     </RowGroup>
