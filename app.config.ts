@@ -39,9 +39,9 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-router',
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     'expo-background-task',
     [
       'expo-splash-screen',

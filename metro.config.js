@@ -7,6 +7,11 @@ const config = getDefaultConfig(__dirname);
 // The web build inlines the app's configuration, and Metro's cache would keep the old one.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
 
+// A module runs when it is first used, so the figures are drawn before charts and forms load.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   configPath: './tailwind.config.ts',

@@ -10,6 +10,8 @@ import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { usePremiumCheck } from '@/hooks/usePremium';
 import { runtime } from '@/lib/runtime/app-runtime';
 
+export { CrashScreen as ErrorBoundary } from '@/components/layout/CrashScreen';
+
 // A link to any other screen opens with the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -1,13 +1,7 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import type { ReactElement } from 'react';
 
-const WatchSettings = lazy(async () => {
-  return { default: (await import('@/components/glance-screens')).WatchSettings };
-});
+import { WatchSettings } from '@/components/watch/WatchSettings';
 
 export default function WatchRoute(): ReactElement {
-  return (
-    <Suspense>
-      <WatchSettings />
-    </Suspense>
-  );
+  return <WatchSettings />;
 }

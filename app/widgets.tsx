@@ -1,13 +1,7 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import type { ReactElement } from 'react';
 
-const WidgetGallery = lazy(async () => {
-  return { default: (await import('@/components/glance-screens')).WidgetGallery };
-});
+import { WidgetGallery } from '@/components/widgets/WidgetGallery';
 
 export default function WidgetsRoute(): ReactElement {
-  return (
-    <Suspense>
-      <WidgetGallery />
-    </Suspense>
-  );
+  return <WidgetGallery />;
 }

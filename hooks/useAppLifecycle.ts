@@ -5,8 +5,10 @@ import { scheduleBackgroundSync } from '@/lib/background/background-sync';
 import { checkOnline, ONLINE_KEY } from '@/lib/network/online';
 import { runtime } from '@/lib/runtime/app-runtime';
 import { mirrorConsent } from '@/stores/consent-store';
-import { followClock, updateMoment } from '@/stores/moment-store';
-import { mirrorSaved } from '@/stores/saved-store';
+import { catchUpWithClock, followClock, updateMoment } from '@/stores/moment-store';
+import { mirrorSaved, useSavedStore } from '@/stores/saved-store';
+
+import { useHasPainted } from './useHasPainted';
 
 async function syncIfBackOnline(): Promise<void> {
   const wasOffline = runtime.core.queries.getQueryData(ONLINE_KEY) === false;
@@ -26,13 +28,18 @@ export function useAppLifecycle(): void {
       mirrorConsent(),
       followClock(),
       // A sync can end just after midnight, before the clock is next looked at.
-      runtime.core.repository.subscribe(updateMoment),
+      runtime.core.repository.subscribe(catchUpWithClock),
       runtime.core.connectivity.onChange(() => void syncIfBackOnline()),
       () => appState.remove(),
     ];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+
+  const hasPainted = useHasPainted(useSavedStore(({ isOpen }) => isOpen));
+  useEffect(() => {
+    if (!hasPainted) return;
     void runtime.wake();
     // Where the system forbids it, the app still syncs on every launch and return.
     scheduleBackgroundSync().catch(() => undefined);
-    return () => stops.forEach((stop) => stop());
-  }, []);
+  }, [hasPainted]);
 }

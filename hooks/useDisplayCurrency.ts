@@ -5,20 +5,15 @@ import { useOnboardingStore } from '@/stores/onboarding-store';
 
 import { useSaved } from './useSaved';
 
-interface DisplayCurrency {
-  readonly currency: CurrencyCode;
-  choose(currency: CurrencyCode): Promise<void>;
-}
-
 /** During onboarding this is the choice so far, which starts as the locale's currency. */
-export function useDisplayCurrency(): DisplayCurrency {
+export function useDisplayCurrency(): CurrencyCode {
   const saved = useSaved(({ settings }) => settings.displayCurrency);
   const pending = useOnboardingStore(({ currency }) => currency);
-  return {
-    currency: saved ?? pending ?? deviceLocale().currency,
-    async choose(currency) {
-      if (saved) await runtime.setDisplayCurrency(currency);
-      else useOnboardingStore.setState({ currency });
-    },
-  };
+  return saved ?? pending ?? deviceLocale().currency;
+}
+
+export async function chooseCurrency(currency: CurrencyCode): Promise<void> {
+  const isOnboarded = runtime.core.repository.current().settings.displayCurrency !== null;
+  if (isOnboarded) await runtime.setDisplayCurrency(currency);
+  else useOnboardingStore.setState({ currency });
 }

@@ -23,7 +23,7 @@ function isNeeded(purpose: Purpose): boolean {
 
 export function useOnboarding(): Onboarding {
   const [step, setStep] = useState<Step>('welcome');
-  const { currency } = useDisplayCurrency();
+  const currency = useDisplayCurrency();
   const { consent, track } = runtime.privacy;
   const isQuestion = step !== 'welcome' && consent.isOwnQuestion(step);
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Day } from '@/lib/calendar/day';
 import type { Here } from '@/lib/calendar/format';
-import { MINUTE, SECOND } from '@/lib/calendar/instant';
+import { type Instant, MINUTE, SECOND } from '@/lib/calendar/instant';
 import { dayAt } from '@/lib/calendar/zone';
 import { deviceLocale } from '@/lib/locale/device-locale';
 import { runtime } from '@/lib/runtime/app-runtime';
@@ -24,10 +24,22 @@ function readMoment(): Moment {
 /** The time, to the minute. */
 export const useMomentStore = create<Moment>(readMoment);
 
+function isSameMinute(a: Instant, b: Instant): boolean {
+  return Math.floor(a / MINUTE) === Math.floor(b / MINUTE);
+}
+
+/** Cheaper than `updateMoment`, which also asks the system for its zone and locale. */
+export function catchUpWithClock(): void {
+  if (!isSameMinute(runtime.core.clock.now(), useMomentStore.getState().now)) updateMoment();
+}
+
 export function updateMoment(): void {
   const [before, moment] = [useMomentStore.getState(), readMoment()];
-  const isSameMinute = Math.floor(moment.now / MINUTE) === Math.floor(before.now / MINUTE);
-  if (!isSameMinute || moment.timeZone !== before.timeZone || moment.locale !== before.locale) {
+  if (
+    !isSameMinute(moment.now, before.now) ||
+    moment.timeZone !== before.timeZone ||
+    moment.locale !== before.locale
+  ) {
     useMomentStore.setState(moment);
   }
 }

@@ -7,6 +7,6 @@ import { isCurrency } from '@/lib/money/currencies';
 
 export default function RateRoute(): ReactElement {
   const { currency } = useLocalSearchParams<{ currency: string }>();
-  const isForeign = useDisplayCurrency().currency !== currency && isCurrency(currency);
+  const isForeign = useDisplayCurrency() !== currency && isCurrency(currency);
   return isForeign ? <RateSheet currency={currency} /> : <Redirect href="/rates" />;
 }

@@ -1,24 +1,21 @@
-import { lazy, type ReactElement, type ReactNode, Suspense, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { Reveal } from '@/components/ui/Reveal';
 import { useSyncNow } from '@/components/ui/useSyncNow';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useOverview } from '@/hooks/useOverview';
 import { useSaved } from '@/hooks/useSaved';
-import type { Overview } from '@/lib/overview/overview';
 
 import { ClearSamplesButton } from './ClearSamplesButton';
+import { DashboardDetails } from './DashboardDetails';
 import { NoSources } from './NoSources';
 import { Notices } from './Notices';
 import { RecurringCards } from './RecurringCards';
 import { RefreshButton } from './RefreshButton';
 import { RevenueCard } from './RevenueCard';
 import { UpdatedLabel } from './UpdatedLabel';
-
-const DashboardDetails = lazy(async () => {
-  return { default: (await import('./DashboardDetails')).DashboardDetails };
-});
 
 interface DashboardProps {
   /** Pinned to the foot of the screen. */
@@ -28,7 +25,7 @@ interface DashboardProps {
 export function Dashboard({ footer }: DashboardProps): ReactElement {
   const overview = useOverview();
   // The five figures change first; the chart and the rows follow when there is time.
-  const settled = useDeferredValue<Overview | null>(overview, null);
+  const settled = useDeferredValue(useHasPainted() ? overview : null);
   const hasSources = useSaved(({ sources }) => sources.length > 0);
   const { busy, sync } = useSyncNow();
   const { counted, mode, updatedAt } = overview;
@@ -68,11 +65,7 @@ export function Dashboard({ footer }: DashboardProps): ReactElement {
             </Reveal>
           </>
         }
-        end={
-          <Suspense>
-            {settled && settled.counted.length > 0 && <DashboardDetails overview={settled} />}
-          </Suspense>
-        }
+        end={settled && settled.counted.length > 0 && <DashboardDetails overview={settled} />}
       />
     </Screen>
   );

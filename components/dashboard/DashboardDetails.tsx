@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Reveal } from '@/components/ui/Reveal';
 import type { Overview } from '@/lib/overview/overview';
@@ -11,7 +11,9 @@ interface DashboardDetailsProps {
 }
 
 /** What lies below the five figures. It is loaded and drawn after them. */
-export function DashboardDetails({ overview }: DashboardDetailsProps): ReactElement {
+export const DashboardDetails = memo(function DashboardDetails({
+  overview,
+}: DashboardDetailsProps): ReactElement {
   return (
     <>
       <Reveal order={2}>
@@ -22,4 +24,4 @@ export function DashboardDetails({ overview }: DashboardDetailsProps): ReactElem
       </Reveal>
     </>
   );
-}
+});

@@ -50,7 +50,7 @@ export const SourcePartRow = memo(function SourcePartRow({
         </>
       }
       trailing={isLong ? undefined : figure}
-      onPress={() => router.push(`/source/${connection.id}`)}
+      onPress={() => router.navigate(`/source/${connection.id}`)}
       testID="source-part"
     />
   );

@@ -23,7 +23,7 @@ export function AdBanner({ mayPersonalise }: AdBannerProps): ReactElement {
       </Text>
       <Tappable
         className="justify-center px-3.5 active:opacity-60"
-        onPress={() => router.push('/paywall')}
+        onPress={() => router.navigate('/paywall')}
         testID="remove-ads">
         <Text variant="label" maxFontSizeMultiplier={1.3}>
           Remove ads

@@ -31,7 +31,7 @@ export function PremiumGroup(): ReactElement {
           title="Upgrade"
           subtitle="You are on the free tier"
           chevron
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
           testID="upgrade"
         />
       )}

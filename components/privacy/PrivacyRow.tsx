@@ -12,7 +12,7 @@ export function PrivacyRow(): ReactElement {
       leading={<IconDisc glyph={Shield} />}
       title="Privacy"
       chevron
-      onPress={() => router.push('/privacy')}
+      onPress={() => router.navigate('/privacy')}
       testID="open-privacy"
     />
   );

@@ -1,34 +1,33 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useAttempt } from '@/components/ui/useAttempt';
-import { useDisplayCurrency } from '@/hooks/useDisplayCurrency';
+import { showFailure } from '@/components/ui/useAttempt';
+import { chooseCurrency, useDisplayCurrency } from '@/hooks/useDisplayCurrency';
 import { useGoBack } from '@/hooks/useGoBack';
 import { type CurrencyCode, currencyName } from '@/lib/money/currencies';
 import { searchCurrencies } from '@/lib/money/currency-search';
 
-export function CurrencySheet(): ReactElement {
-  const { currency, choose } = useDisplayCurrency();
-  const close = useGoBack('/');
-  const { busy, run } = useAttempt();
+interface CurrencyListProps {
+  current: CurrencyCode;
+  onPick: (code: CurrencyCode) => void;
+}
+
+const CurrencyList = memo(function CurrencyList({
+  current,
+  onPick,
+}: CurrencyListProps): ReactElement {
   const [query, setQuery] = useState('');
-  const [first] = useState(currency);
   const codes = useMemo(() => {
     const found = searchCurrencies(query);
-    return query.trim() ? found : [first, ...found.filter((code) => code !== first)];
-  }, [query, first]);
-
-  async function pick(code: CurrencyCode | undefined): Promise<void> {
-    if (code && !busy && (await run(() => choose(code)))) close();
-  }
+    return query.trim() ? found : [current, ...found.filter((code) => code !== current)];
+  }, [query, current]);
 
   return (
-    <Sheet title="Display currency" onClose={close} scroll={false}>
+    <>
       <Field
         label="Search"
         placeholder="Name or code"
@@ -37,7 +36,7 @@ export function CurrencySheet(): ReactElement {
         returnKeyType="search"
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={() => void pick(codes[0])}
+        onSubmitEditing={() => codes[0] && onPick(codes[0])}
         testID="currency-search"
       />
       <FlatList
@@ -50,7 +49,6 @@ export function CurrencySheet(): ReactElement {
         keyboardDismissMode="on-drag"
         initialNumToRender={12}
         windowSize={3}
-        ItemSeparatorComponent={() => <Divider className="mx-4" />}
         ListEmptyComponent={
           <Text tone="muted" className="p-4 text-center">
             No currency matches. Try its three-letter code.
@@ -60,12 +58,31 @@ export function CurrencySheet(): ReactElement {
           <Row
             title={currencyName(code)}
             trailing={code}
-            selected={code === currency}
-            onPress={() => void pick(code)}
+            selected={code === current}
+            onPress={() => onPick(code)}
             testID={`currency-${code}`}
           />
         )}
       />
+    </>
+  );
+});
+
+export function CurrencySheet(): ReactElement {
+  // The list does not follow the choice: the sheet is closing by then.
+  const [current] = useState(useDisplayCurrency());
+  const close = useGoBack('/');
+  const pick = useCallback(
+    (code: CurrencyCode) => {
+      close();
+      chooseCurrency(code).catch(showFailure);
+    },
+    [close]
+  );
+
+  return (
+    <Sheet title="Display currency" onClose={close} scroll={false}>
+      <CurrencyList current={current} onPick={pick} />
     </Sheet>
   );
 }

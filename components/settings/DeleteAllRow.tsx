@@ -36,7 +36,7 @@ export function DeleteAllRow(): ReactElement {
         danger
         glyph={Trash2}
         title="Delete all data?"
-        message="Every source, key, figure and rate of yours is removed from this device. This cannot be undone."
+        message="Every source, key, figure, rate and privacy choice of yours is removed from this device. This cannot be undone."
         confirmLabel="Delete all"
         busy={busy}
         onConfirm={() => void erase()}

@@ -33,7 +33,7 @@ export function SettingsList({ children, privacyRow }: SettingsListProps): React
           leading={<IconDisc glyph={ArrowLeftRight} />}
           title="Exchange rates"
           chevron
-          onPress={() => router.push('/rates')}
+          onPress={() => router.navigate('/rates')}
           testID="open-rates"
         />
       </RowGroup>
@@ -45,7 +45,7 @@ export function SettingsList({ children, privacyRow }: SettingsListProps): React
           title="Storage"
           trailing={hasDamage ? <Badge label="Check" tone="negative" /> : undefined}
           chevron
-          onPress={() => router.push('/storage')}
+          onPress={() => router.navigate('/storage')}
           testID="open-storage"
         />
         <DeleteAllRow />

@@ -14,12 +14,14 @@ import { MAX_CONNECTIONS } from '@/lib/connections/connection';
 import { shownMode } from '@/lib/connections/counted';
 
 import { SourceRow } from './SourceRow';
+import { useSwipeToDelete } from './useSwipeToDelete';
 
 export function SourceList(): ReactElement {
   const router = useRouter();
   const sources = useSources();
   const { busy, sync } = useSyncNow();
-  const add = (): void => router.push('/add-source');
+  const add = (): void => router.navigate('/add-source');
+  const swipe = useSwipeToDelete();
   const isEmpty = sources.length === 0;
 
   return (
@@ -44,7 +46,7 @@ export function SourceList(): ReactElement {
               : 'Swipe a source to the left to delete it.'
           }>
           {sources.map(({ connection }) => (
-            <SourceRow key={connection.id} connection={connection} />
+            <SourceRow key={connection.id} connection={connection} swipe={swipe} />
           ))}
         </RowGroup>
       )}

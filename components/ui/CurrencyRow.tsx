@@ -10,7 +10,7 @@ import { Row } from './Row';
 
 export function CurrencyRow(): ReactElement {
   const router = useRouter();
-  const { currency } = useDisplayCurrency();
+  const currency = useDisplayCurrency();
   return (
     <Row
       leading={<IconDisc glyph={Coins} />}
@@ -18,7 +18,7 @@ export function CurrencyRow(): ReactElement {
       subtitle={currencyName(currency)}
       trailing={currency}
       chevron
-      onPress={() => router.push('/currency')}
+      onPress={() => router.navigate('/currency')}
       testID="display-currency"
     />
   );

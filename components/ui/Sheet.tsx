@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView, type ViewStyle } from 'react-native';
 
 import { useLayoutMode } from '@/hooks/useLayoutMode';
 import { overlaySpan, paddingAround } from '@/lib/theme/geometry';
+import { ENTRANCES } from '@/lib/theme/motion';
 
 import { cn } from './class-names';
 import { IconButton } from './IconButton';
@@ -15,11 +16,13 @@ import { DialogPanel } from './overlay/DialogPanel';
 import { useIsDialogOpen } from './overlay/open-dialogs';
 import { Scrim } from './overlay/Scrim';
 import { useDismissKey } from './overlay/useDismissKey';
+import { revealFocusedField } from './reveal-focused-field';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 import { useDocumentTitle } from './useDocumentTitle';
 
-const BOUNDS: ViewStyle = { width: '100%', maxWidth: 520, maxHeight: '90%' };
+const BOUNDS: ViewStyle = { width: '100%', maxWidth: 520 };
+const CRAMPED_BELOW = 400;
 
 interface SheetProps {
   title: string;
@@ -58,46 +61,63 @@ export function Sheet({
   const floats = mode.twoColumns;
   const { top, bottom } = mode.insets;
 
+  // On its side and with the keyboard up, a phone has no room to pin anything.
+  const [isCramped, setIsCramped] = useState(false);
+  const bounds: ViewStyle = { ...BOUNDS, maxHeight: isCramped ? '100%' : '90%' };
+
+  // The second tap of a double tap lands on the scrim.
+  const hasArrived = useRef(false);
+  useEffect(() => {
+    const timer = setTimeout(() => (hasArrived.current = true), ENTRANCES.slide.durationMs);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const header = (
+    <View className="flex-row items-center gap-3 px-5 pb-2 pt-5">
+      {onBack && <IconButton variant="filled" glyph={ChevronLeft} label="Back" onPress={onBack} />}
+      <Text level={1} variant="figure" className="min-w-0 flex-1" numberOfLines={2}>
+        {title}
+      </Text>
+      <IconButton variant="filled" glyph={X} label="Close" onPress={onClose} />
+    </View>
+  );
+  const foot = footer ? (
+    <View className="gap-2 border-t border-divider px-5 py-4">{footer}</View>
+  ) : null;
+
   return (
     <Coverable covered={!inFront} className="flex-1">
       {/* The keyboard covers the home bar, so the room left for that is taken back. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1">
         <View
           className={cn('flex-1 items-center', floats ? 'justify-center' : 'justify-end')}
+          onLayout={({ nativeEvent }) => setIsCramped(nativeEvent.layout.height < CRAMPED_BELOW)}
           style={{
             ...paddingAround(overlaySpan(mode), mode.width),
             paddingTop: top,
             paddingBottom: floats ? bottom : 0,
           }}>
-          <Scrim onPress={onClose} />
+          <Scrim onPress={() => hasArrived.current && onClose()} />
           <Enter
             entrance={floats ? 'pop' : 'slide'}
-            style={scroll ? BOUNDS : { ...BOUNDS, height: '90%' }}>
+            style={scroll ? bounds : { ...bounds, height: '100%' }}>
             <DialogPanel
               role="dialog"
               label={title}
               onDismiss={onClose}
               testID={testID}
               className={cn('grow', !floats && 'rounded-b-none border-x-0 border-b-0')}>
-              <View className="flex-row items-center gap-3 px-5 pb-2 pt-5">
-                {onBack && (
-                  <IconButton variant="filled" glyph={ChevronLeft} label="Back" onPress={onBack} />
-                )}
-                <Text level={1} variant="figure" className="min-w-0 flex-1" numberOfLines={2}>
-                  {title}
-                </Text>
-                <IconButton variant="filled" glyph={X} label="Close" onPress={onClose} />
-              </View>
+              {!(isCramped && scroll) && header}
               {scroll ? (
-                <ScrollArea ref={scroller} contentContainerClassName="gap-4 px-5 pb-5 pt-2">
-                  {children}
+                <ScrollArea ref={scroller} onLayout={() => revealFocusedField(scroller.current)}>
+                  {isCramped && header}
+                  <View className="gap-4 px-5 pb-5 pt-2">{children}</View>
+                  {isCramped && foot}
                 </ScrollArea>
               ) : (
                 <View className="flex-1 gap-4 px-5 pt-2">{children}</View>
               )}
-              {footer ? (
-                <View className="gap-2 border-t border-divider px-5 py-4">{footer}</View>
-              ) : null}
+              {!isCramped && foot}
               <View style={{ height: floats ? 0 : bottom }} />
             </DialogPanel>
           </Enter>

@@ -10,6 +10,10 @@ interface Attempt {
   run(work: () => Promise<unknown>): Promise<boolean>;
 }
 
+export function showFailure(error: unknown): void {
+  showToast(toFault(error).message, 'negative');
+}
+
 export function useAttempt(): Attempt {
   const [busy, setBusy] = useState(false);
   return {
@@ -20,7 +24,7 @@ export function useAttempt(): Attempt {
         await work();
         return true;
       } catch (error) {
-        showToast(toFault(error).message, 'negative');
+        showFailure(error);
         return false;
       } finally {
         setBusy(false);

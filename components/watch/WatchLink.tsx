@@ -50,11 +50,10 @@ export function WatchLink(): ReactElement {
       <RowGroup title="Your watch" footer={nextStep(known)}>
         <FactRow name="Paired" value={answer(known?.isPaired)} testID="watch-paired" />
         <FactRow name="App installed" value={answer(canSend)} testID="watch-installed" />
-        <FactRow
-          name="On the watch face"
-          value={answer(canSend && known.hasComplication)}
-          testID="watch-on-face"
-        />
+        {/* The system can miss a complication, so only its "yes" is shown. */}
+        {canSend && known.hasComplication && (
+          <FactRow name="On the watch face" value="Yes" testID="watch-on-face" />
+        )}
         <FactRow
           name="Last sent"
           value={sentAt ? formatMoment(sentAt, moment) : status ? 'Never' : 'Unknown'}

@@ -12,7 +12,7 @@ export function WatchRow(): ReactElement {
       leading={<IconDisc glyph={Watch} />}
       title="Watch"
       chevron
-      onPress={() => router.push('/watch')}
+      onPress={() => router.navigate('/watch')}
       testID="open-watch"
     />
   );

@@ -12,7 +12,7 @@ export function WidgetsRow(): ReactElement {
       leading={<IconDisc glyph={LayoutGrid} />}
       title="Widgets"
       chevron
-      onPress={() => router.push('/widgets')}
+      onPress={() => router.navigate('/widgets')}
       testID="open-widgets"
     />
   );

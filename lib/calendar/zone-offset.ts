@@ -16,6 +16,9 @@ const FORMER_NAMES: Readonly<Record<string, string>> = {
   'Europe/Kyiv': 'Europe/Kiev',
 };
 
+/** How systems name a zone that has no name. Intl refuses these. */
+const FIXED_OFFSET = /^GMT([+-])(0\d|1[0-4]):?([0-5]\d)?$/;
+
 type OffsetFinder = (instant: Instant) => number;
 
 const finders = new Map<string, OffsetFinder>([['UTC', () => 0]]);
@@ -57,6 +60,8 @@ function measureWeek(start: Instant, ask: OffsetFinder): WeekOffsets {
 }
 
 function rememberingFinder(timeZone: string): OffsetFinder {
+  const [, sign, hours, minutes = '0'] = FIXED_OFFSET.exec(timeZone) ?? [];
+  if (hours) return () => Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) * MINUTE;
   const ask = askIntl(timeZone);
   const weeks = new Map<number, WeekOffsets>();
   return (instant) => {

@@ -18,20 +18,30 @@ export interface RateSource {
 }
 
 export function tableRateSource(table: RateTable, fetchedAt: Instant): RateSource {
-  const newestFirst = Object.entries(table.rates).sort(([a], [b]) => (a < b ? 1 : -1));
-  const currencyCount = new Set(newestFirst.flatMap(([, rates]) => Object.keys(rates))).size;
-  return {
-    async getRates(base, on) {
-      if (base !== table.base) throw new Error(`Its rates are against ${table.base}, not ${base}.`);
-      const latest = new Map<CurrencyCode, FxRate>();
-      for (const [date, rates] of newestFirst) {
-        if (date > on) continue;
-        for (const [quote, rate] of Object.entries(rates)) {
-          if (!latest.has(quote)) latest.set(quote, { base, quote, rate, date, fetchedAt });
-        }
-        if (latest.size === currencyCount) break;
+  const { base } = table;
+  const newestFirst = Object.keys(table.rates).sort().reverse();
+  // Every date up to the table's next day has the same answer.
+  const answers = new Map<Day | undefined, FxRate[]>();
+
+  function latestOn(on: Day): FxRate[] {
+    const latest = new Map<CurrencyCode, FxRate>();
+    for (const date of newestFirst.filter((it) => it <= on)) {
+      const rates = table.rates[date] ?? {};
+      for (const quote in rates) {
+        const rate = latest.has(quote) ? undefined : rates[quote];
+        if (rate) latest.set(quote, { base, quote, rate, date, fetchedAt });
       }
-      return [...latest.values()];
+    }
+    return [...latest.values()];
+  }
+
+  return {
+    async getRates(wanted, on) {
+      if (wanted !== base) throw new Error(`Its rates are against ${base}, not ${wanted}.`);
+      const day = newestFirst.find((it) => it <= on);
+      const answer = answers.get(day) ?? latestOn(on);
+      answers.set(day, answer);
+      return answer;
     },
   };
 }

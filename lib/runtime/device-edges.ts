@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { deviceClock } from '@/lib/clock/device-clock';
 import { deviceAuthority } from '@/lib/consent/device-authority';
+import { sendWithAxios } from '@/lib/http/axios-transport';
 import { deviceConnectivity } from '@/lib/network/device-connectivity';
 import { deviceGoogle } from '@/lib/oauth/device-google';
 import { BUNDLED_RATES } from '@/lib/rates/bundled-rates';
@@ -29,11 +30,5 @@ export const deviceEdges: Edges = {
   trackingAuthority: deviceAuthority,
   analyticsAddress: configuredAddress('analyticsAddress'),
   build: { version: Constants.expoConfig?.version ?? '', platform: Platform.OS },
-  async transport(request) {
-    // Saved figures are drawn before the HTTP library is needed.
-    const library = await import('@/lib/http/axios-transport').catch(() => null);
-    return (
-      library?.sendWithAxios(request, Platform.OS === 'web' ? 'browser' : 'phone') ?? 'unreachable'
-    );
-  },
+  transport: (request) => sendWithAxios(request, Platform.OS === 'web' ? 'browser' : 'phone'),
 };

@@ -7,6 +7,7 @@ import {
   savePublishingRecord,
 } from '@/lib/storage/publishing-record';
 import { damagedSourceCount, type Saved } from '@/lib/storage/saved';
+import { takeTurns } from '@/lib/storage/turns';
 
 import { buildSnapshot, watchCopy } from './build-snapshot';
 import { AGE_STEP, isNews, summaryOf } from './news';
@@ -38,13 +39,7 @@ export function createPublisher(
   const { disk, clock, repository, bundledRates } = core;
   let record: PublishingRecord | undefined;
   let sawErase = false;
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = takeTurns();
 
   async function openRecord(): Promise<PublishingRecord> {
     return (record ??= await openPublishingRecord(disk, clock.now()));

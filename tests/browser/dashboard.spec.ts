@@ -131,6 +131,7 @@ test('an own rate changes the totals, and removing it brings them back', async (
 
   await page.goto('/rates');
   await app.id('remove-rate').click();
+  await app.id('confirm-accept').click();
   await app.id('back').click();
   await app.expectTotals(before, before, before);
 });
@@ -225,4 +226,15 @@ test.describe('at 320 points', () => {
     await expect(app.id('source-today')).toHaveText(amount);
     await expectWhole('source');
   });
+});
+
+test('once loaded, every screen works with no network', async ({ app, context, page }) => {
+  await app.start();
+  await context.setOffline(true);
+  await app.finishOnboarding();
+  await app.id('sample-data').click();
+  await expect(app.id('chart')).toBeVisible();
+  await app.id('tab-sources').click();
+  await page.getByRole('button', { name: /Icon packs/ }).click();
+  await expect(app.id('source-today')).toBeVisible();
 });

@@ -222,3 +222,14 @@ test('the banner covers no content, and goes with premium', async ({ app, page }
   await expect(app.id('source-part')).toHaveCount(6);
   await expect(app.id('ad-banner')).toHaveCount(0);
 });
+
+test('on its side with the keyboard up, a form still shows its field', async ({ app }) => {
+  const screen = await emulator(app);
+  await screen.become(PHONE);
+  await app.onboard();
+  await app.fillSource('storefront', { label: 'Half typed' });
+  await app.id('field-label').focus();
+  await screen.become({ ...PHONE, width: 667, height: 175, insets: {} });
+  await expect(app.id('field-label')).toBeInViewport({ ratio: 0.99 });
+  await expect(app.id('field-label')).toBeFocused();
+});

@@ -3,6 +3,8 @@ import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 import { fakeLemonSqueezy, order } from '../fakes/lemon-squeezy';
+import { fakeRevenueCat } from '../fakes/revenuecat';
+import { byHost } from '../support/transports';
 import {
   addSource,
   kill,
@@ -154,6 +156,7 @@ test('an amount with no rate is left out and named, until the user gives a rate'
 
   await launch('/rates');
   await press('remove-rate');
+  await press('confirm-accept');
   await press('back');
   expect(await totals()).toEqual(['$10.00', '$10.00', '$10.00']);
 });
@@ -193,4 +196,43 @@ test('unreadable data is named, and stays until the user removes it', async () =
   expect(await AsyncStorage.getItem('creator-revenue/source.1')).not.toBeNull();
   await press('confirm-accept');
   expect(screen.getByText('All saved data is readable')).toBeOnTheScreen();
+});
+
+test('a source that has failed for days marks the longer periods, MRR and Subscribers', async () => {
+  const shop = openShop();
+  const project = { id: 'proj1ab2c3d4', key: 'sk_secretKeyOfTheProject' };
+  phone.api = byHost({
+    'api.lemonsqueezy.com': phone.api,
+    'api.revenuecat.com': fakeRevenueCat([project]),
+  });
+  await onboard();
+  await addSource('storefront', { secret: KEY, account: shop.id });
+  await addSource('subscriptionAnalytics', { secret: project.key, account: project.id });
+  project.key = 'sk_replaced';
+  skipAhead(20 * 24 * 60 * MINUTE);
+  await launch();
+  // This month, Last 28 days and the chart; then the two cards.
+  expect(screen.getAllByText('Partly as of Jan 6')).toHaveLength(3);
+  expect(screen.getAllByText('As of Jan 6')).toHaveLength(2);
+});
+
+test('an own rate for today covers a sale that the source dates yesterday', async () => {
+  jest.setSystemTime(new Date('2027-01-06T23:30:00Z'));
+  phone.timeZone = 'Asia/Seoul';
+  phone.locale = { ...phone.locale, currencyCode: 'KRW' };
+  phone.api = fakeLemonSqueezy([
+    { id: '1', key: KEY, orders: [order('2027-01-06T22:00:00Z', 10_000)] },
+  ]);
+  await onboard();
+  await addSource('storefront', { secret: KEY, account: '1' });
+  await launch('/rate/USD');
+  await type('field-rate', '1500');
+  await press('save-rate');
+  expect((await totals())[0]).toBe('₩150,000');
+});
+
+test.each(['GMT+0900', 'Asia/Not_Yet_Known'])('the zone %s does not stop the app', async (zone) => {
+  phone.timeZone = zone;
+  await startWithShop();
+  expect((await totals())[2]).toBe('$153.99');
 });

@@ -36,7 +36,8 @@ export async function launch(initialUrl = '/') {
   app = renderRouter('./app', { initialUrl });
   // renderRouter installs its own fake timers.
   jest.setSystemTime(now);
-  await wait();
+  // Storage opens, the figures are painted, and then the app wakes.
+  for (let step = 0; step < 3; step += 1) await wait();
 }
 
 export async function press(testID: string) {

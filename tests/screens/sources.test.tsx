@@ -10,6 +10,7 @@ import {
   press,
   pressText,
   screen,
+  storedText,
   textOf,
   totals,
   type,
@@ -164,4 +165,43 @@ test('the first real source clears the sample data', async () => {
   expect(screen.getAllByTestId('source-row')).toHaveLength(1);
   expect(await totals()).toEqual(SHOP_TOTALS);
   expect(screen.queryByText('Sample data')).toBeNull();
+});
+
+test('a key that was rejected is tested again once its cause is gone', async () => {
+  const shop = await startWithShop();
+  await press('source-row');
+  shop.key = 'paused';
+  await press('sync-now');
+  shop.key = KEY;
+  await press('source-cure');
+  await pressText('Test connection');
+  expect(screen.queryByTestId('source-error')).toBeNull();
+});
+
+test('credentials for another account ask before they cost history', async () => {
+  const shop = await startWithShop();
+  const other = { id: '2', key: 'other-key', orders: [order('2027-02-01T09:00:00Z', 100)] };
+  phone.api = fakeLemonSqueezy([shop, other]);
+  jest.setSystemTime(new Date('2027-02-01T12:00:00Z'));
+  await press('source-row');
+  await press('edit-source');
+  await type('field-secret', other.key);
+  await type('field-account', other.id);
+  await press('test-connection');
+  await press('confirm-cancel');
+  expect(await storedText()).toContain('51385');
+  expect([...phone.keychain.values()].join()).not.toContain(other.key);
+
+  await press('test-connection');
+  await press('confirm-accept');
+  expect(textOf('source-28d')).toBe('$1.00');
+  expect(await storedText()).not.toContain('51385');
+});
+
+test('a double tap opens one screen', async () => {
+  await startWithShop();
+  const row = screen.getByTestId('source-row');
+  await act(async () => [row, row].forEach((it) => fireEvent.press(it)));
+  await press('back');
+  expect(screen).toHavePathname('/sources');
 });

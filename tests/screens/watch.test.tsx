@@ -9,7 +9,10 @@ import { SHOP_TOTALS, startWithShop } from './shop';
 const MINUTE = 60_000;
 const WORN = { support: 'known', isPaired: true, isAppInstalled: true, hasComplication: true };
 
-const facts = () => ['paired', 'installed', 'on-face', 'sent'].map((it) => textOf(`watch-${it}`));
+const facts = () =>
+  ['paired', 'installed', 'on-face', 'sent'].map(
+    (it) => screen.queryByTestId(`watch-${it}`) && textOf(`watch-${it}`)
+  );
 
 async function changeStatus(changes) {
   link.status = { ...link.status, ...changes };

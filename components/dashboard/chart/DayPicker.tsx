@@ -1,9 +1,11 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import { type KeyboardEvent, type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { webProps } from '@/components/ui/web-props';
 
 import { DAY_COUNT } from './chart-size';
+
+const SLOP = 10;
 
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,
@@ -35,7 +37,12 @@ export function DayPicker({
   const current = index ?? DAY_COUNT - 1;
   const pick = (day: number): void => onPick(Math.max(0, Math.min(DAY_COUNT - 1, day)));
   const pickAt = (x: number): void => pick(Math.floor((x / width) * DAY_COUNT));
-  const pickTouch = (event: GestureResponderEvent): void => pickAt(event.nativeEvent.locationX);
+  const touchedAt = useRef(0);
+
+  /** A touch that only goes up or down is the start of a scroll. */
+  function followSideways({ nativeEvent: { locationX } }: GestureResponderEvent): void {
+    if (index !== null || Math.abs(locationX - touchedAt.current) > SLOP) pickAt(locationX);
+  }
 
   function pickByKey(event: KeyboardEvent): void {
     const step = KEY_STEPS[event.key];
@@ -59,11 +66,12 @@ export function DayPicker({
         pick(current + (nativeEvent.actionName === 'increment' ? 1 : -1));
       }}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={pickTouch}
-      onResponderMove={pickTouch}
-      // The page took the touch for scrolling.
-      onResponderTerminate={() => onPick(null)}
-      onPointerMove={({ nativeEvent }) => pickAt(nativeEvent.offsetX)}
+      onResponderGrant={({ nativeEvent }) => void (touchedAt.current = nativeEvent.locationX)}
+      onResponderMove={followSideways}
+      onResponderRelease={({ nativeEvent }) => pickAt(nativeEvent.locationX)}
+      onPointerMove={({ nativeEvent }) =>
+        nativeEvent.pointerType === 'mouse' && pickAt(nativeEvent.offsetX)
+      }
       onPointerLeave={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && onPick(null)}
       {...webProps({ tabIndex: 0, onKeyDown: pickByKey })}
       className="absolute inset-0 web:touch-pan-y web:select-none"

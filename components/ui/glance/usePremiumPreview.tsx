@@ -30,7 +30,7 @@ export function usePremiumPreview(upgradeLabel: string): PremiumPreview {
     upgrade: (
       <Button
         label={upgradeLabel}
-        onPress={() => router.push('/paywall')}
+        onPress={() => router.navigate('/paywall')}
         testID="unlock-premium"
       />
     ),
