@@ -8,7 +8,7 @@ const isInstallInCheckout =
 
 if (!isInstallInCheckout) {
   // Standard output is left to `npm pack`, which prints the tarball's name there.
-  const build = spawnSync('npm run build -- web cli', {
+  const build = spawnSync('npm run build -- web cli --if-stale', {
     shell: true,
     stdio: ['ignore', process.stderr, process.stderr],
   });
