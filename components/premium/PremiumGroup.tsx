@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { showToast } from '@/components/ui/toast';
@@ -12,26 +12,23 @@ import { useIsPremium } from '@/hooks/usePremium';
 import { usePurchase } from '@/hooks/usePurchase';
 
 export function PremiumGroup(): ReactElement {
-  const router = useRouter();
   const { start, busy } = usePurchase(({ text, tone }) => showToast(text, tone));
-  const disc = <IconDisc glyph={Sparkles} />;
 
   return (
     <RowGroup title="Premium">
       {useIsPremium() ? (
-        <Row
-          leading={disc}
+        <LinkRow
+          glyph={Sparkles}
           title="Premium"
           trailing={<Badge label="Active" tone="positive" />}
           testID="premium-status"
         />
       ) : (
         <Row
-          leading={disc}
+          leading={<IconDisc glyph={Sparkles} />}
           title="Upgrade"
           subtitle="You are on the free tier"
-          chevron
-          onPress={() => router.navigate('/paywall')}
+          to="/paywall"
           testID="upgrade"
         />
       )}

@@ -1,14 +1,15 @@
 import Constants from 'expo-constants';
-import { useRouter } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Shield from 'lucide-react-native/icons/shield';
+import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { CurrencyRow } from '@/components/ui/CurrencyRow';
-import { IconDisc } from '@/components/ui/IconDisc';
-import { Row } from '@/components/ui/Row';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { useSaved } from '@/hooks/useSaved';
@@ -18,34 +19,29 @@ import { DeleteAllRow } from './DeleteAllRow';
 interface SettingsListProps {
   /** The groups that other parts of the app own. */
   children: ReactNode;
-  privacyRow: ReactElement;
 }
 
-export function SettingsList({ children, privacyRow }: SettingsListProps): ReactElement {
-  const router = useRouter();
+export function SettingsList({ children }: SettingsListProps): ReactElement {
   const hasDamage = useSaved(({ damaged }) => damaged.length > 0);
 
   return (
     <Screen title="Settings">
       <RowGroup title="Currency">
         <CurrencyRow />
-        <Row
-          leading={<IconDisc glyph={ArrowLeftRight} />}
-          title="Exchange rates"
-          chevron
-          onPress={() => router.navigate('/rates')}
-          testID="open-rates"
-        />
+        <LinkRow glyph={ArrowLeftRight} title="Exchange rates" to="/rates" testID="open-rates" />
       </RowGroup>
       {children}
+      <RowGroup title="At a glance">
+        <LinkRow glyph={LayoutGrid} title="Widgets" to="/widgets" testID="open-widgets" />
+        <LinkRow glyph={Watch} title="Watch" to="/watch" testID="open-watch" />
+      </RowGroup>
       <RowGroup title="Your data">
-        {privacyRow}
-        <Row
-          leading={<IconDisc glyph={HardDrive} />}
+        <LinkRow glyph={Shield} title="Privacy" to="/privacy" testID="open-privacy" />
+        <LinkRow
+          glyph={HardDrive}
           title="Storage"
           trailing={hasDamage ? <Badge label="Check" tone="negative" /> : undefined}
-          chevron
-          onPress={() => router.navigate('/storage')}
+          to="/storage"
           testID="open-storage"
         />
         <DeleteAllRow />

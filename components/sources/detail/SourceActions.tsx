@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -7,6 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 
 import { IconDisc } from '@/components/ui/IconDisc';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAttempt } from '@/components/ui/useAttempt';
@@ -23,7 +23,6 @@ interface SourceActionsProps {
 
 export function SourceActions({ connection }: SourceActionsProps): ReactElement {
   const { id, enabled, mode } = connection;
-  const router = useRouter();
   const { sync } = useSyncNow();
   const { busy, run } = useAttempt();
   const isSyncing = useConnectionStatus(connection) === 'syncing';
@@ -37,8 +36,8 @@ export function SourceActions({ connection }: SourceActionsProps): ReactElement 
   return (
     <>
       <RowGroup title="Manage">
-        <Row
-          leading={<IconDisc glyph={RefreshCw} />}
+        <LinkRow
+          glyph={RefreshCw}
           title={isSyncing ? 'Syncing…' : 'Sync now'}
           disabled={!enabled || isSyncing}
           onPress={() => sync(id)}
@@ -47,8 +46,7 @@ export function SourceActions({ connection }: SourceActionsProps): ReactElement 
         <Row
           leading={<IconDisc glyph={KeyRound} />}
           title={mode === 'sample' ? 'Edit label' : 'Edit credentials'}
-          chevron
-          onPress={() => router.navigate(`/edit-source/${id}`)}
+          to={`/edit-source/${id}`}
           testID="edit-source"
         />
         <Row
