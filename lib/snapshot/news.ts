@@ -1,7 +1,7 @@
 import { MINUTE } from '@/lib/calendar/instant';
 import type { Published } from '@/lib/storage/publishing-record';
 
-import type { SnapshotContent } from './snapshot';
+import type { SnapshotContent, WidgetSnapshot } from './snapshot';
 
 /** A newer sync time alone then costs at most 48 of a widget's 40 to 70 daily reloads. */
 export const AGE_STEP = 30 * MINUTE;
@@ -15,6 +15,11 @@ function digestOf(text: string): string {
     hash = ((hash ^ BigInt(text.charCodeAt(index))) * 0x100000001b3n) & 0xffffffffffffffffn;
   }
   return hash.toString(16);
+}
+
+/** A locked watch's copy is published with every sync, and differs only in its order. */
+export function digestWithoutOrder(snapshot: WidgetSnapshot): string {
+  return digestOf(JSON.stringify({ ...snapshot, installedAt: 0, counter: 0 }));
 }
 
 export function summaryOf(content: SnapshotContent): Published {

@@ -6,7 +6,8 @@ import { DAY, HOUR } from '@/lib/calendar/instant';
 import { dayAt, dayStart } from '@/lib/calendar/zone';
 import { formatMoney } from '@/lib/money/format';
 import { caveatOf, DASH, figureText, PERIOD_TITLES } from '@/lib/overview/wording';
-import { spokenSummary, WATCH_MESSAGES, widgetMessage } from '@/lib/snapshot/captions';
+import { accessoryOf } from '@/lib/snapshot/accessory';
+import { WATCH_MESSAGES, widgetMessage } from '@/lib/snapshot/captions';
 import { followChanges } from '@/lib/snapshot/follow-changes';
 import { pickFrame } from '@/lib/snapshot/pick-frame';
 import { createPublisher } from '@/lib/snapshot/publisher';
@@ -155,10 +156,12 @@ async function seededCase(seed: number) {
     const isPastTheEnd = moment >= midnight(DAYS_AHEAD + 1);
     const dashboard = dashboardOf(app, locale);
     const frame = pickFrame(snapshot, moment);
+    const preview = accessoryOf(snapshot, frame, null);
     const picture = {
       figures: isPastTheEnd ? dashboard.map(([title]) => [title, DASH, 'Out of date']) : dashboard,
       shortToday: frame.today.short,
-      spokenToday: spokenSummary(snapshot, frame, ['today']),
+      heading: preview.heading,
+      spokenToday: preview.spoken,
       knownDays: frame.sparkline.points.filter((point) => point !== null).length,
     };
     return { watch: picture, complication: picture, small: picture, large: picture };

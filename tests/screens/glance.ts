@@ -23,8 +23,8 @@ const mockLink = link;
 
 jest.mock('@/modules/snapshot-link', () => ({
   snapshotLink: {
-    async publish(widgets, watch) {
-      mockLink.published.push({ widgets: JSON.parse(widgets), watch: JSON.parse(watch) });
+    async publish(widgets, watch, digest) {
+      mockLink.published.push({ widgets: JSON.parse(widgets), watch: JSON.parse(watch), digest });
     },
     resend: () => mockLink.resend(),
     getStatus: async () => mockLink.status,
