@@ -7,7 +7,7 @@ import { GlanceText } from '@/components/ui/glance/GlanceText';
 import { Picture } from '@/components/ui/glance/Picture';
 import { PALETTES } from '@/lib/theme/tokens';
 
-const { text, muted, positive, thumb } = PALETTES.dark;
+const { text, muted, positive, thumb, warning } = PALETTES.dark;
 
 export function CircularComplication({ accessory, testID }: AccessoryProps): ReactElement {
   const { message, caption, amount, spoken } = accessory;
@@ -16,7 +16,11 @@ export function CircularComplication({ accessory, testID }: AccessoryProps): Rea
       label={spoken}
       testID={testID}
       className="size-[76px] items-center justify-center rounded-full bg-white/10 px-2">
-      <AccessoryMark accessory={accessory} size={message ? 20 : 11} />
+      <AccessoryMark
+        accessory={accessory}
+        size={message ? 20 : 11}
+        color={message ? text : warning}
+      />
       {!message && (
         <GlanceText size={16} weight="700" color={text}>
           {amount.short}

@@ -1,14 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DarkTile } from '@/components/ui/glance/DarkTile';
+import { GlanceFigure } from '@/components/ui/glance/GlanceFigure';
 import { GlanceMessage } from '@/components/ui/glance/GlanceMessage';
 import { GlanceStatus } from '@/components/ui/glance/GlanceStatus';
 import { GlanceText } from '@/components/ui/glance/GlanceText';
+import { HeroGround } from '@/components/ui/glance/HeroGround';
 import { Picture } from '@/components/ui/glance/Picture';
 import { SparklineChart } from '@/components/ui/glance/SparklineChart';
+import { accessoryOf } from '@/lib/snapshot/accessory';
 import {
+  type FigureName,
   FIGURES_OF,
-  marked,
   spokenMessage,
   spokenSummary,
   TITLES,
@@ -21,52 +25,69 @@ import { PALETTES } from '@/lib/theme/tokens';
 import { WatchCase } from './WatchCase';
 
 const palette = PALETTES.dark;
-const NAMES = FIGURES_OF.large;
+const CARD_RADIUS = 16;
 
 interface WatchPreviewProps {
   snapshot: SnapshotContent;
   shown: Shown;
 }
 
-/** The watch app's one scroll, drawn closer together so that all of it is in view. */
+/** FigureList.swift. What the watch reaches by scrolling is drawn below it. */
 export function WatchPreview({ snapshot, shown }: WatchPreviewProps): ReactElement {
   const message = WATCH_MESSAGES[snapshot.state];
-  const spoken = message ? spokenMessage(message) : spokenSummary(snapshot, shown, NAMES);
+  if (message) {
+    return (
+      <Picture label={`The watch app. ${spokenMessage(message)}`} testID="watch-preview">
+        <WatchCase>
+          <GlanceMessage message={message} palette={palette} />
+        </WatchCase>
+      </Picture>
+    );
+  }
+
+  const card = (name: FigureName, below?: ReactNode): ReactElement => (
+    <View
+      className="gap-1.5 p-2.5"
+      style={{ backgroundColor: palette.card, borderRadius: CARD_RADIUS }}>
+      {name === 'today' && <HeroGround palette={palette} radius={CARD_RADIUS} />}
+      <GlanceFigure
+        title={TITLES[name]}
+        amount={shown[name]}
+        palette={palette}
+        isDominant={name === 'today'}
+        testID={`watch-${name}`}
+      />
+      {below}
+    </View>
+  );
+  const chart = shown.sparkline.points.length > 0 && (
+    <SparklineChart sparkline={shown.sparkline} palette={palette} className="h-9" />
+  );
 
   return (
-    <Picture label={`The watch app. ${spoken}`} testID="watch-preview">
+    <Picture
+      label={`The watch app. ${spokenSummary(snapshot, shown, FIGURES_OF.large)}`}
+      testID="watch-preview"
+      className="gap-3">
       <WatchCase>
-        {message ? (
-          <GlanceMessage message={message} palette={palette} />
-        ) : (
-          <View className="grow justify-between gap-2 py-1">
-            <View>
-              <GlanceText size={13} weight="500" color={palette.muted}>
-                {TITLES.today}
-              </GlanceText>
-              <GlanceText size={34} weight="700" color={palette.text} testID="watch-today">
-                {marked(shown.today)}
-              </GlanceText>
-            </View>
-            <SparklineChart sparkline={shown.sparkline} color={palette.chart} className="h-9" />
-            <View className="gap-1.5">
-              {NAMES.slice(1).map((name) => (
-                <View key={name} className="flex-row items-center justify-between gap-2">
-                  <View>
-                    <GlanceText size={12} color={palette.muted}>
-                      {TITLES[name]}
-                    </GlanceText>
-                  </View>
-                  <GlanceText size={14} weight="600" color={palette.text} testID={`watch-${name}`}>
-                    {marked(shown[name], 12)}
-                  </GlanceText>
-                </View>
-              ))}
-            </View>
-            <GlanceStatus snapshot={snapshot} shown={shown} names={NAMES} palette={palette} />
-          </View>
-        )}
+        <View className="grow justify-center gap-1.5">
+          {card('today', <GlanceStatus snapshot={snapshot} shown={shown} palette={palette} />)}
+          {card('month')}
+        </View>
       </WatchCase>
+      <DarkTile caption="Further down">
+        <View
+          className="w-[194px] gap-1.5 rounded-card p-3"
+          style={{ backgroundColor: palette.page }}>
+          {card('last28', chart)}
+          {card('mrr')}
+          {accessoryOf(snapshot, shown, null).flag !== null && (
+            <GlanceText wraps size={11} align="center" color={palette.muted}>
+              Open the iPhone app to bring these figures up to date.
+            </GlanceText>
+          )}
+        </View>
+      </DarkTile>
     </Picture>
   );
 }

@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { cn } from '@/components/ui/class-names';
 import { GlanceMessage } from '@/components/ui/glance/GlanceMessage';
-import { GlanceStatus } from '@/components/ui/glance/GlanceStatus';
-import { type GlanceSize, GlanceText } from '@/components/ui/glance/GlanceText';
+import { HeroGround } from '@/components/ui/glance/HeroGround';
 import { Picture } from '@/components/ui/glance/Picture';
-import { SparklineChart } from '@/components/ui/glance/SparklineChart';
 import { usePalette } from '@/hooks/usePalette';
-import {
-  type FigureName,
-  FIGURES_OF,
-  marked,
-  spokenMessage,
-  spokenSummary,
-  type Titles,
-  widgetMessage,
-} from '@/lib/snapshot/captions';
-import type { Shown } from '@/lib/snapshot/pick-frame';
-import type { SnapshotContent } from '@/lib/snapshot/snapshot';
+import { FIGURES_OF, spokenMessage, spokenSummary, widgetMessage } from '@/lib/snapshot/captions';
 import type { HomeSize } from '@/lib/snapshot/widget-kinds';
 import { CARD_SHADOW } from '@/lib/theme/tokens';
+
+import { AndroidFigures } from './AndroidFigures';
+import { type FiguresProps, IosFigures } from './IosFigures';
+
+const RADIUS = 22;
 
 const SHAPES: Record<HomeSize, string> = {
   small: 'min-h-[150px] w-[150px]',
@@ -28,58 +21,26 @@ const SHAPES: Record<HomeSize, string> = {
   large: 'min-h-[320px] w-full max-w-[338px]',
 };
 
-interface HomeWidgetProps {
-  size: HomeSize;
-  snapshot: SnapshotContent;
-  shown: Shown;
-  titles: Titles;
-}
-
-export function HomeWidget({ size, snapshot, shown, titles }: HomeWidgetProps): ReactElement {
+export function HomeWidget(props: Omit<FiguresProps, 'palette'>): ReactElement {
+  const { size, snapshot, shown, titles } = props;
   const palette = usePalette();
   const message = widgetMessage(size, snapshot);
-  const names = FIGURES_OF[size];
-
-  const row = (inRow: readonly FigureName[], fontSize: GlanceSize): ReactElement => (
-    <View className="flex-row gap-3">
-      {inRow.map((name) => (
-        <View key={name} className="min-w-0 flex-1 gap-0.5">
-          <GlanceText size={12} weight="500" color={palette.muted}>
-            {titles[name]}
-          </GlanceText>
-          <GlanceText
-            size={fontSize}
-            weight="700"
-            color={palette.text}
-            testID={`widget-${size}-${name}`}>
-            {marked(shown[name], inRow.length > 2 ? 11 : 14)}
-          </GlanceText>
-        </View>
-      ))}
-    </View>
-  );
+  const isAndroid = Platform.OS === 'android';
+  const Figures = isAndroid ? AndroidFigures : IosFigures;
 
   return (
     <Picture
-      label={message ? spokenMessage(message) : spokenSummary(snapshot, shown, names, titles)}
+      label={
+        message ? spokenMessage(message) : spokenSummary(snapshot, shown, FIGURES_OF[size], titles)
+      }
       testID={`widget-${size}`}
-      className={cn('justify-between gap-3 rounded-[22px] bg-raised p-4', SHAPES[size])}
-      style={{ boxShadow: CARD_SHADOW }}>
+      className={cn('justify-between gap-3 bg-raised p-4', SHAPES[size])}
+      style={{ borderRadius: RADIUS, boxShadow: CARD_SHADOW }}>
+      {!isAndroid && <HeroGround palette={palette} radius={RADIUS} />}
       {message ? (
         <GlanceMessage message={message} palette={palette} />
       ) : (
-        <>
-          {size === 'large' ? (
-            <>
-              {row(['today'], 34)}
-              {row(names.slice(1), 16)}
-              <SparklineChart sparkline={shown.sparkline} color={palette.chart} className="grow" />
-            </>
-          ) : (
-            row(names, 28)
-          )}
-          <GlanceStatus snapshot={snapshot} shown={shown} names={names} palette={palette} />
-        </>
+        <Figures {...props} palette={palette} />
       )}
     </Picture>
   );

@@ -12,6 +12,7 @@ export interface Accessory {
   readonly fault: string | null;
   /** The gravest caveat, for a surface with room for only one. */
   readonly flag: string | null;
+  readonly isStale: boolean;
   /** The caption with that caveat. */
   readonly heading: string;
   readonly amount: Amount;
@@ -32,6 +33,7 @@ export function accessoryOf(
     caption,
     fault,
     flag,
+    isStale: shown.isStale,
     heading: flag ? `${caption} · ${flag}` : caption,
     amount: shown.today,
     age: ageOf(shown)?.text ?? '',

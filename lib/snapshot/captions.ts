@@ -36,28 +36,29 @@ export interface Message {
   readonly text: string;
   /** For a round complication. */
   readonly word?: string;
-  /** Premium is what is missing. */
-  readonly isLock?: true;
+  /** The symbol, where it is not a plus. */
+  readonly sign?: 'lock' | 'trash';
 }
 
-const PREMIUM_MESSAGE: Message = { title: 'Premium', text: 'Unlock in the app', isLock: true };
+const PREMIUM_MESSAGE: Message = { title: 'Premium', text: 'Unlock in the app', sign: 'lock' };
 export const UNREADABLE_MESSAGE: Message = { title: 'No figures', text: 'Open the app' };
 
 const WIDGET_MESSAGES: Readonly<Record<SnapshotState, Message | null>> = {
   ready: null,
   noSources: { title: 'No sources yet', text: 'Add one in the app' },
   locked: PREMIUM_MESSAGE,
-  erased: { title: 'Data deleted', text: 'Add a source in the app' },
+  erased: { title: 'Data deleted', text: 'Add a source in the app', sign: 'trash' },
 };
 
 export const WATCH_MESSAGES: Readonly<Record<SnapshotState, Message | null>> = {
   ready: null,
   noSources: { title: 'No sources yet', text: 'Add a source on iPhone.', word: 'Set up' },
-  locked: { title: 'Unlock on iPhone', text: 'Part of Premium.', word: 'Unlock', isLock: true },
+  locked: { title: 'Unlock on iPhone', text: 'Part of Premium.', word: 'Unlock', sign: 'lock' },
   erased: {
     title: 'Data deleted',
     text: 'Add a source on iPhone to start again.',
     word: 'Deleted',
+    sign: 'trash',
   },
 };
 
@@ -70,11 +71,6 @@ export function fitted({ full, short }: Amount, room: number): string {
   return full.length > room ? short : full;
 }
 
-/** The star leads to `caveatLine`. */
-export function marked(amount: Amount, room = 14): string {
-  return `${fitted(amount, room)}${amount.isIncomplete ? '*' : ''}`;
-}
-
 export interface StatusText {
   readonly text: string;
   readonly isWarning: boolean;
@@ -83,18 +79,6 @@ export interface StatusText {
 export function ageOf({ age, isStale }: Shown): StatusText | null {
   if (age === null) return null;
   return { text: `${isStale ? 'Old ·' : 'Updated'} ${age}`, isWarning: isStale };
-}
-
-/** Why the named figures are less than the whole truth, in one line. */
-export function caveatLine(
-  { warning }: SnapshotContent,
-  shown: Shown,
-  names: readonly FigureName[]
-): string | null {
-  const amounts = names.map((name) => shown[name]);
-  const incomplete = amounts.find(({ isIncomplete }) => isIncomplete);
-  const note = incomplete ? `*${incomplete.note}` : shown.today.note;
-  return [warning, note].filter(Boolean).join(' · ') || null;
 }
 
 /** A whole surface, for a screen reader. */

@@ -46,14 +46,40 @@ test('the watch is locked until premium is bought, and then matches the Dashboar
   expect([today.full, month.full, last28.full]).toEqual(SHOP_TOTALS);
 });
 
+test('a locked copy keeps its digest while the widgets get news', async () => {
+  const shop = await startWithShop();
+  startEntry();
+  await setAppState('active');
+  const first = await lastPublished();
+  await wait(16 * MINUTE);
+  shop.orders.push(order('2027-01-06T12:10:00Z', 1000));
+  await act(async () => link.emit('onWatchRequest'));
+  const second = await lastPublished();
+  expect(second.watch.counter).toBeGreaterThan(first.watch.counter);
+  expect(second.digest).toBe(first.digest);
+
+  await openFromSettings('watch');
+  await buy();
+  expect((await lastPublished()).digest).not.toBe(first.digest);
+});
+
+test("the preview has the watch's order, with each reason under its own figure", async () => {
+  await startWithPremium();
+  const [today, month, last28] = SHOP_TOTALS;
+  expect(textOf('watch-preview').replace(/\s/g, '')).toBe(
+    `Today ${today} Updated 12:00 This month ${month} Last 28 days ${last28}
+    MRR — No subscription source Further down`.replace(/\s/g, '')
+  );
+});
+
 test('the status follows the system, and is unknown until it answers', async () => {
   link.status = { ...link.status, support: 'unknown' };
   await startWithShop();
   await openFromSettings('watch');
-  expect(facts()).toEqual(['Unknown', 'Unknown', 'Unknown', 'Never']);
+  expect(facts()).toEqual(['Unknown', 'Unknown', null, 'Never']);
 
   await changeStatus({ support: 'known', isPaired: true });
-  expect(facts()).toEqual(['Yes', 'No', 'No', 'Never']);
+  expect(facts()).toEqual(['Yes', 'No', null, 'Never']);
   expect(screen.getByText(/^Install Creator Revenue/)).toBeTruthy();
   expect(screen.getByTestId('watch-send')).toBeDisabled();
 

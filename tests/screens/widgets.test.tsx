@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 
 import { PALETTES } from '@/lib/theme/tokens';
 
@@ -63,6 +63,20 @@ test('with no sources the small widget says so, and sample data is labelled', as
   await openFromSettings('widgets');
   expect(textOf('widget-small')).toContain('Sample data');
   expect(await readOnAndroid('RevenueSmall')).toContain('Sample data');
+});
+
+test("Android's gallery has the words of its widget, and the iPhone's has its own", async () => {
+  await startWithShop();
+  await openFromSettings('widgets');
+  await buy();
+  expect(textOf('widget-large')).toContain('No subscription source');
+  await press('back');
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  await press('open-widgets');
+  const preview = textOf('widget-large');
+  system.restore();
+  const drawn = await readOnAndroid('RevenueLarge');
+  expect(preview.replace(/\s/g, '')).toBe(drawn.join('').replace(/\s/g, ''));
 });
 
 test('an Android widget rolls over with the app closed and no sync', async () => {

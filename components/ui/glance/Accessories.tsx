@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -22,13 +23,19 @@ export interface AccessoryProps {
 
 interface AccessoryMarkProps extends AccessoryProps {
   size: number;
+  color?: string;
 }
 
 /** The sign of a message or a warning, where there is one. */
-export function AccessoryMark({ accessory, size }: AccessoryMarkProps): ReactElement | null {
-  const { message, flag } = accessory;
+export function AccessoryMark({
+  accessory,
+  size,
+  color = text,
+}: AccessoryMarkProps): ReactElement | null {
+  const { message, flag, isStale } = accessory;
   if (!message && !flag) return null;
-  return <Icon glyph={message ? glyphOf(message) : TriangleAlert} size={size} color={text} />;
+  const caveat = isStale ? ClockAlert : TriangleAlert;
+  return <Icon glyph={message ? glyphOf(message) : caveat} size={size} color={color} />;
 }
 
 export function InlineAccessory({ accessory, testID }: AccessoryProps): ReactElement {

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Lock from 'lucide-react-native/icons/lock';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,8 +11,10 @@ import type { Palette } from '@/lib/theme/tokens';
 import { Icon } from '../Icon';
 import { GlanceText } from './GlanceText';
 
-export function glyphOf({ isLock }: Message): LucideIcon {
-  return isLock ? Lock : CirclePlus;
+const SIGNS = { lock: Lock, trash: Trash2 };
+
+export function glyphOf({ sign }: Message): LucideIcon {
+  return sign ? SIGNS[sign] : CirclePlus;
 }
 
 interface GlanceMessageProps {

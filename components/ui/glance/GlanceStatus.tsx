@@ -1,8 +1,10 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ageOf, caveatLine, type FigureName } from '@/lib/snapshot/captions';
+import { ageOf } from '@/lib/snapshot/captions';
 import type { Shown } from '@/lib/snapshot/pick-frame';
 import type { SnapshotContent } from '@/lib/snapshot/snapshot';
 import type { Palette } from '@/lib/theme/tokens';
@@ -10,41 +12,39 @@ import type { Palette } from '@/lib/theme/tokens';
 import { Icon } from '../Icon';
 import { GlanceText } from './GlanceText';
 
-interface GlanceStatusProps {
+export interface GlanceProps {
   snapshot: SnapshotContent;
   shown: Shown;
-  /** The figures that it stands below. */
-  names: readonly FigureName[];
   palette: Palette;
 }
 
-/** What kind of money the figures are, what they lack, and how old they are. */
-export function GlanceStatus({ snapshot, shown, names, palette }: GlanceStatusProps): ReactElement {
-  const caveat = caveatLine(snapshot, shown, names);
+/** StatusView.swift: whether the figures are real, what is amiss, and how old they are. */
+export function GlanceStatus({ snapshot, shown, palette }: GlanceProps): ReactElement {
+  const { dataLabel, warning } = snapshot;
   const age = ageOf(shown);
+
+  const line = (text: string, glyph: LucideIcon | null): ReactElement => (
+    <View className="flex-row items-center gap-1">
+      {glyph && <Icon glyph={glyph} size={11} strokeWidth={2.5} color={palette.warning} />}
+      <GlanceText size={11} color={glyph ? palette.warning : palette.muted}>
+        {text}
+      </GlanceText>
+    </View>
+  );
 
   return (
     <View className="gap-0.5">
-      {caveat && (
-        <View className="flex-row items-center gap-1">
-          <Icon glyph={TriangleAlert} size={11} strokeWidth={2.5} color={palette.warning} />
-          <GlanceText wraps size={11} weight="500" color={palette.warning}>
-            {caveat}
+      {dataLabel !== null && (
+        <View
+          className="self-start rounded-full px-1.5"
+          style={{ backgroundColor: palette.control }}>
+          <GlanceText wraps size={11} weight="600" color={palette.text}>
+            {dataLabel}
           </GlanceText>
         </View>
       )}
-      <View className="flex-row flex-wrap-reverse justify-between gap-x-2 gap-y-0.5">
-        {age && (
-          <GlanceText size={11} color={age.isWarning ? palette.warning : palette.muted}>
-            {age.text}
-          </GlanceText>
-        )}
-        {snapshot.dataLabel && (
-          <GlanceText size={11} weight="600" color={palette.warning}>
-            {snapshot.dataLabel}
-          </GlanceText>
-        )}
-      </View>
+      {warning !== null && line(warning, TriangleAlert)}
+      {age && line(age.text, age.isWarning ? ClockAlert : null)}
     </View>
   );
 }

@@ -13,6 +13,7 @@ const SIZES = {
   13: 'text-[13px]',
   14: 'text-[14px]',
   16: 'text-[16px]',
+  20: 'text-[20px]',
   22: 'text-[22px] tracking-tight',
   28: 'text-[28px] tracking-tight',
   34: 'text-[34px] tracking-tight',

@@ -8,6 +8,7 @@ import {
   SPARKLINE_STROKE,
   sparklinePaths,
 } from '@/lib/snapshot/sparkline-path';
+import type { Palette } from '@/lib/theme/tokens';
 
 // Stretched to the chart's size, so that it needs no measuring.
 const WIDTH = 160;
@@ -15,13 +16,22 @@ const HEIGHT = 40;
 
 interface SparklineChartProps {
   sparkline: Sparkline;
-  color: string;
+  palette: Palette;
+  /** Android shades the area under the line. Apple's surfaces draw a line at zero. */
+  isShaded?: boolean;
   /** Gives it its size. */
   className: string;
 }
 
-export function SparklineChart({ sparkline, color, className }: SparklineChartProps): ReactElement {
+export function SparklineChart({
+  sparkline,
+  palette,
+  isShaded = false,
+  className,
+}: SparklineChartProps): ReactElement {
   const { line, area } = sparklinePaths(sparkline, WIDTH, HEIGHT);
+  const { zero } = sparkline;
+  const zeroLine = sparklinePaths({ points: [zero, zero], zero }, WIDTH, HEIGHT).line;
 
   return (
     <View className={className}>
@@ -32,11 +42,15 @@ export function SparklineChart({ sparkline, color, className }: SparklineChartPr
           viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
           preserveAspectRatio="none"
           style={StyleSheet.absoluteFill}>
-          <Path d={area} fill={color} fillOpacity={SPARKLINE_FILL_OPACITY} />
+          {isShaded ? (
+            <Path d={area} fill={palette.chart} fillOpacity={SPARKLINE_FILL_OPACITY} />
+          ) : (
+            <Path d={zeroLine} stroke={palette.control} vectorEffect="non-scaling-stroke" />
+          )}
           <Path
             d={line}
             fill="none"
-            stroke={color}
+            stroke={palette.chart}
             strokeWidth={SPARKLINE_STROKE}
             strokeLinecap="round"
             strokeLinejoin="round"

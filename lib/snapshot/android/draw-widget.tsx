@@ -11,11 +11,9 @@ import { type Palette, PALETTES } from '@/lib/theme/tokens';
 
 import {
   ageOf,
-  caveatLine,
   datedTitles,
   type FigureName,
   FIGURES_OF,
-  marked,
   type Message,
   spokenMessage,
   spokenSummary,
@@ -25,6 +23,7 @@ import {
 import { pickFrame } from '../pick-frame';
 import type { SnapshotContent } from '../snapshot';
 import { HOME_SIZES, type HomeSize } from '../widget-kinds';
+import { footnoteOf, starred } from './footnote';
 import { Chart, Ground, Line, PADDING } from './widget-parts';
 import WIDGETS from './widgets.json';
 
@@ -59,9 +58,7 @@ function drawFigures(
   const titles = datedTitles(shown.day, deviceLocale().tag);
   const names = FIGURES_OF[size];
   const age = ageOf(shown);
-  const caveat = [snapshot.dataLabel, caveatLine(snapshot, shown, names)]
-    .filter(Boolean)
-    .join(' · ');
+  const caveat = footnoteOf(snapshot, shown, names);
   const chartHeight = height - LARGE_TEXT_HEIGHT;
   const hasChart = size === 'large' && shown.sparkline.points.length > 0 && chartHeight >= 24;
 
@@ -71,7 +68,7 @@ function drawFigures(
         <FlexWidget key={name} style={{ width: 0, flex: 1 }}>
           <Line text={titles[name]} size={12} color={palette.muted} fontWeight="500" />
           <Line
-            text={marked(shown[name], inRow.length > 2 ? 11 : 14)}
+            text={starred(shown[name], inRow.length)}
             size={fontSize}
             color={palette.text}
             fontWeight="700"
