@@ -11,7 +11,7 @@ import { surfacesInUse } from '@/lib/snapshot/surfaces-in-use';
 
 import { useAppStage } from './useAppStage';
 
-// A phone's process may have begun long before, for a background sync. This loads with the screens.
+// A phone's process may have begun long before, for a background sync. This runs at the first render.
 const STARTED_AT = Platform.OS === 'web' ? 0 : performance.now();
 
 async function trackOpening(): Promise<void> {

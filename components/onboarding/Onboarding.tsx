@@ -7,6 +7,7 @@ import { useOnboarding } from '@/hooks/useOnboarding';
 
 import { SharingStep } from './SharingStep';
 import { TrackingStep } from './TrackingStep';
+import { useSecondTap } from './useSecondTap';
 import { Welcome } from './Welcome';
 
 const STEPS = { welcome: Welcome, tracking: TrackingStep, sharing: SharingStep };
@@ -19,7 +20,14 @@ const ANSWERS = {
 export function Onboarding(): ReactElement {
   const { step, isQuestion, advance } = useOnboarding();
   const { busy, run } = useAttempt();
+  const { watch, isSecondTap } = useSecondTap();
   const Step = STEPS[step];
+
+  function goOn(isAllowed?: boolean): void {
+    // An answer appears under the finger that left the step before, and nobody has read it yet.
+    if (isSecondTap() && isQuestion) return;
+    void run(() => advance(isAllowed));
+  }
 
   // The two answers look alike, so that neither is nudged. Before iOS's prompt, Apple allows one button.
   const footer =
@@ -31,20 +39,15 @@ export function Onboarding(): ReactElement {
             variant="secondary"
             label={ANSWERS[step][answer]}
             disabled={busy}
-            onPress={() => void run(() => advance(answer === 'allow'))}
+            onPress={() => goOn(answer === 'allow')}
             className="flex-1 px-3"
             testID={`${step}-${answer}`}
           />
         ))}
       </View>
     ) : (
-      <Button
-        label="Continue"
-        busy={busy}
-        onPress={() => void run(advance)}
-        testID="onboarding-continue"
-      />
+      <Button label="Continue" busy={busy} onPress={goOn} testID="onboarding-continue" />
     );
 
-  return <Step footer={footer} />;
+  return <Step footer={<View onStartShouldSetResponderCapture={watch}>{footer}</View>} />;
 }

@@ -14,7 +14,7 @@ export function TrackingStep({ footer }: StepProps): ReactElement {
       <FeatureRow
         glyph={Megaphone}
         title="What it changes"
-        text="With tracking, ads can be personalised, and usage events carry one random ID that you can reset. Without it, no ID outlasts a visit."
+        text="With tracking, ads can be personalised, and usage events carry one random ID that you can reset. Without it, each visit has a new ID."
       />
       <FeatureRow
         glyph={EyeOff}

@@ -2,7 +2,7 @@ import { type Instant, MINUTE } from '@/lib/calendar/instant';
 
 const IDLE_LIMIT = 30 * MINUTE;
 
-/** Random, in memory only, and new after 30 minutes with no event. */
+/** Random, in memory only, and new after 30 minutes with no activity. */
 export interface AnonymousId {
   /** Looking does not count as activity. */
   peek(now: Instant): string;

@@ -3,7 +3,10 @@ import type { ConsentState } from '@/lib/consent/consent-state';
 
 import { type AnalyticsEvent, MAX_EVENTS_IN_MEMORY } from './analytics';
 import type { AnonymousId } from './anonymous-id';
-import { isEventName, listedProps, type Track } from './catalogue';
+import { type EventName, isEventName, listedProps, type Track } from './catalogue';
+
+/** These come with nobody there. As activity, background syncs would keep one id alive for days. */
+const UNATTENDED: readonly EventName[] = ['sync.finished', 'app.failed'];
 
 interface GateParts {
   readonly clock: Pick<Clock, 'now'>;
@@ -27,7 +30,8 @@ export function createGate({ clock, newId, anonymousId, consent, pass }: GatePar
     const { stage, installId } = consent();
     if (stage === 'loading') return;
     for (const event of held.splice(0)) {
-      pass({ ...event, uid: newId(), sessionId: anonymousId.stamp(event.at), installId });
+      const idAt = UNATTENDED.includes(event.name) ? anonymousId.peek : anonymousId.stamp;
+      pass({ ...event, uid: newId(), sessionId: idAt(event.at), installId });
     }
   }
 

@@ -34,6 +34,8 @@ export interface Outbox extends Analytics {
   /** Starts afresh under this yes, or under none. Stored events stay only if they are its own. */
   open(permit: string | null, isKept: (event: AnalyticsEvent) => boolean): Promise<void>;
   dropExpired(): void;
+  /** Replaces the stored copy, which may be another browser tab's, though nothing here changed. */
+  overwrite(): void;
   /** Writes now what would be written shortly. Never rejects. */
   save(): Promise<void>;
 }
@@ -122,5 +124,9 @@ export function createOutbox(disk: Disk, clock: Clock): Outbox {
     },
     keepOnly,
     dropExpired: () => keepOnly(() => true),
+    overwrite() {
+      isDirty ||= permit !== null;
+      void save();
+    },
   };
 }

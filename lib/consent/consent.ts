@@ -67,10 +67,12 @@ export function createConsent(edges: ConsentEdges, onChange: () => void): Consen
     keeper.change(withDecision(keeper.record(), { purpose, answer, origin, ...context }, newId));
   }
 
-  /** Only at a launch: later, the same signs may be another browser tab halfway through a save. */
-  function mend(purpose: Purpose): void {
+  function mend(purpose: Purpose, isFirstRead: boolean): void {
     const record = keeper.record();
     const lapse = lapseOf(record, purpose, recipientOf(purpose));
+    // After a launch, what looks like a kill may be another browser tab halfway through a save.
+    // That tab may also be another build, whose yes was to another question.
+    if (!isFirstRead && lapse?.origin !== 'outdated') return;
     if (lapse) note(purpose, lapse.answer, lapse.origin);
     else if (answerIn(record, purpose) !== 'granted') keeper.change({ ...record, [purpose]: null });
   }
@@ -81,9 +83,9 @@ export function createConsent(edges: ConsentEdges, onChange: () => void): Consen
         readConsent(disk),
         authority?.read().catch((): Answer => 'unknown'),
       ]);
-      const isFirstRead = found && keeper.stage() !== 'ready';
+      const isFirstRead = keeper.stage() !== 'ready';
       keeper.adopt(found);
-      if (isFirstRead) PURPOSES.forEach(mend);
+      if (found) for (const purpose of PURPOSES) mend(purpose, isFirstRead);
       if (authority && answer && answer !== answerIn(keeper.record(), 'tracking')) {
         note('tracking', answer, isPrompting ? 'prompt' : authority.origin);
       }

@@ -69,10 +69,12 @@ export function createPrivacy(edges: Edges): Privacy {
     // While consent is unreadable the stored queue is left alone: it may yet turn out to be allowed.
     const isNewSharing =
       stage === 'ready' && (before.stage !== 'ready' || sharingPermit !== before.sharingPermit);
+    const isNewId = installId !== before.installId;
 
-    if (isNewSharing || installId !== before.installId) anonymousId.renew();
+    if (isNewSharing || isNewId) anonymousId.renew();
     // It opens first, so that nothing is written over a backlog that has not been read.
     if (isNewSharing) void outbox.open(sharingPermit, hasNoOldId).then(collector?.flush);
+    else if (isNewId && before.installId) outbox.overwrite();
     collector?.keepOnly((event) => !isNewSharing && hasNoOldId(event));
     memory.keepOnly(hasNoOldId);
     gate.release();

@@ -84,6 +84,18 @@ test('Global Privacy Control means denied, and nothing is asked', async ({ app, 
   await expect(page.getByRole('switch')).toHaveCount(0);
 });
 
+test('a double click answers no question that it brings up', async ({ app, page }) => {
+  await configureCollector(app);
+  await app.start();
+  const { x, y, width, height } = await app.id('onboarding-continue').boundingBox();
+  for (const question of ['tracking', 'sharing']) {
+    await page.mouse.dblclick(x + width * 0.75, y + height / 2, { delay: 60 });
+    await page.waitForTimeout(600);
+    await expect(app.id(`${question}-allow`)).toBeEnabled();
+    expect(await stored(app)).not.toContain(`consent.${question}`);
+  }
+});
+
 test('a withdrawal in one tab reaches another', async ({ app, page, context }) => {
   await app.onboard();
   const other = await context.newPage();

@@ -69,6 +69,20 @@ describe('ids', () => {
     expect(new Set(events.map(({ sessionId }) => sessionId)).size).toBe(4);
   });
 
+  test.each([
+    ['sync.finished', { type: 'storefront', outcome: 'ok', duration: '1-3s' }],
+    ['app.failed', { error: 'other', fatal: false }],
+  ] as const)('%s, which needs no user, keeps no anonymous id alive', async (name, props) => {
+    const world = await openWorld();
+    const ids = [nextEvent(world).sessionId];
+    for (let turn = 0; turn < 4; turn += 1) {
+      await world.wait(15 * MINUTE);
+      world.app.core.track(name, props as never);
+      ids.push(world.activity().events[0].sessionId);
+    }
+    expect(ids.map((id) => ids.indexOf(id))).toEqual([0, 0, 2, 2, 4]);
+  });
+
   test('the kept id outlasts a launch, and a reset leaves no trace of it', async () => {
     const world = await sharing();
     world.device.isOnline = false;
@@ -189,6 +203,34 @@ test('a withdrawal in another browser tab stops this one before its next request
   await world.wait(DAY);
   expect([world.consent().sharing, world.requests]).toEqual(['denied', []]);
   expect(world.device.stored.has('analytics.outbox')).toBe(false);
+});
+
+test.each(['withdrawal', 'reset'])(
+  'a %s also clears the id from a queue that a closed tab left',
+  async (action) => {
+    const world = await sharing();
+    await world.decide('tracking', true);
+    const { installId } = world.consent();
+    const other = await world.startAnother();
+    other.core.track('samples.added', {});
+    await world.wait(1000);
+    world.kill();
+    expect(world.device.stored.get('analytics.outbox')).toContain(`"${installId}"`);
+
+    await (action === 'reset' ? world.app.privacy.resetId() : world.decide('tracking', false));
+    await settle();
+    expect(world.storedText()).not.toContain(`"${installId}"`);
+  }
+);
+
+test('a yes in a tab that names another collector is no yes in this one', async () => {
+  const world = await openWorld();
+  const other = await world.startAnother({ analyticsAddress: 'https://another.example' });
+  await other.privacy.consent.decide('sharing', true);
+  await world.app.privacy.consent.refresh();
+  world.track();
+  await world.wait(DAY);
+  expect([world.consent().sharing, world.requests]).toEqual(['unknown', []]);
 });
 
 describe('unreadable consent', () => {

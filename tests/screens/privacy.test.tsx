@@ -1,5 +1,5 @@
 import * as Linking from 'expo-linking';
-import { act } from 'expo-router/testing-library';
+import { act, fireEvent } from 'expo-router/testing-library';
 
 import { COLLECTOR, eventsIn, fakeCollector } from '../fakes/collector';
 import { byHost } from '../support/transports';
@@ -100,6 +100,28 @@ test('elsewhere the app asks, the id follows the answer, and Delete all data for
   await press('tracking-choice');
   expect(screen.getByRole('switch', { checked: true })).toBeOnTheScreen();
   expect(history()).toHaveLength(1);
+});
+
+test('a double tap answers no question that it brings up', async () => {
+  phone.edges = { trackingAuthority: null, analyticsAddress: COLLECTOR };
+  async function tap(testID: string, pageX: number) {
+    const touch = { nativeEvent: { pageX, pageY: 700 } };
+    fireEvent(screen.getByTestId(testID), 'startShouldSetResponderCapture', touch);
+    await press(testID);
+    await wait(150);
+  }
+  await launch();
+  await tap('onboarding-continue', 300);
+  await tap('tracking-allow', 305);
+  expect(await storedText()).not.toContain('consent');
+  await wait(300);
+  await tap('tracking-allow', 305);
+  await tap('sharing-allow', 300);
+  await tap('sharing-deny', 100);
+  await openPrivacy();
+  expect(history()).toHaveLength(2);
+  expect(history()[0]).toHaveTextContent(/Sharing refused/);
+  expect(history()[1]).toHaveTextContent(/Tracking allowed/);
 });
 
 test('a collector hears the way from onboarding to a purchase, and none of the user’s words', async () => {
