@@ -17,15 +17,15 @@ export function PremiumGroup(): ReactElement {
   return (
     <RowGroup title="Premium">
       {useIsPremium() ? (
-        <LinkRow
-          glyph={Sparkles}
+        <Row
+          leading={<IconDisc glyph={Sparkles} />}
           title="Premium"
           trailing={<Badge label="Active" tone="positive" />}
           testID="premium-status"
         />
       ) : (
-        <Row
-          leading={<IconDisc glyph={Sparkles} />}
+        <LinkRow
+          glyph={Sparkles}
           title="Upgrade"
           subtitle="You are on the free tier"
           to="/paywall"

@@ -36,15 +36,15 @@ export function SourceActions({ connection }: SourceActionsProps): ReactElement 
   return (
     <>
       <RowGroup title="Manage">
-        <LinkRow
-          glyph={RefreshCw}
+        <Row
+          leading={<IconDisc glyph={RefreshCw} />}
           title={isSyncing ? 'Syncing…' : 'Sync now'}
           disabled={!enabled || isSyncing}
           onPress={() => sync(id)}
           testID="sync-now"
         />
-        <Row
-          leading={<IconDisc glyph={KeyRound} />}
+        <LinkRow
+          glyph={KeyRound}
           title={mode === 'sample' ? 'Edit label' : 'Edit credentials'}
           to={`/edit-source/${id}`}
           testID="edit-source"
