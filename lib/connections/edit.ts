@@ -20,18 +20,21 @@ function requireSource({ repository }: Core, id: string): Source {
   return source;
 }
 
-/** Credentials for another account start a new history. The user is asked where that loses days. */
-async function choiceFor(
+/** Null where the provider has not said which account one of the two keys is for. */
+function isSameAccount({ account, mode }: Connection, { batch }: Reading): boolean | null {
+  if (batch.isTest !== (mode === 'test')) return false;
+  return account.ref && batch.account.ref ? account.ref === batch.account.ref : null;
+}
+
+/** Another account starts a new history, so the user is asked where that would lose days. */
+async function askIfNeeded(
   old: Source,
-  { batch }: Reading,
+  reading: Reading,
   ask?: AskAboutHistory
-): Promise<HistoryChoice> {
-  const { account, mode } = old.connection;
-  const isSameMode = batch.isTest === (mode === 'test');
-  const areBothNamed = account.ref !== '' && batch.account.ref !== '';
-  if (isSameMode && areBothNamed && account.ref === batch.account.ref) return 'keep';
-  const losesDays = old.history.covered.some(({ from }) => from < batch.span.from - DAY);
-  return ask && losesDays ? ask(areBothNamed || !isSameMode) : 'replace';
+): Promise<HistoryChoice | null> {
+  const isSame = isSameAccount(old.connection, reading);
+  const losesDays = old.history.covered.some(({ from }) => from < reading.batch.span.from - DAY);
+  return ask && losesDays && !isSame ? ask(isSame === false) : null;
 }
 
 /** An empty secret keeps the saved one. Where only the label changes, nothing is fetched. */
@@ -58,18 +61,15 @@ export async function editConnection(
   const draft = { ...tidied, secret: tidied.secret || savedSecret };
   const reading = await testDraft(core, provider, draft, { exceptId: id, signal });
   const isSameKey = draft.secret === savedSecret && !provider.auth.account;
-  const choice = isSameKey ? 'keep' : await choiceFor(requireSource(core, id), reading, ask);
+  const choice = isSameKey ? 'keep' : await askIfNeeded(requireSource(core, id), reading, ask);
   if (choice === 'cancel') throw new Fault('unexpected', 'Nothing was changed.');
 
   await repository.exclusively(async (writer) => {
     const old = requireSource(core, id);
     const fresh = firstRead(core, old.slot, { ...old.connection, label }, reading);
     const { credentialId } = fresh.connection;
-    // Another edit may have changed the account since the choice was made.
-    if (old.connection.credentialId !== before.connection.credentialId)
-      throw new Fault('unexpected', 'This source has just been changed. Try again.');
     const source =
-      choice === 'keep'
+      choice === 'keep' || isSameAccount(old.connection, reading)
         ? applyReading(withConnection(old, { label, credentialId }), reading)
         : fresh;
     await saveWithSecret(core, writer, { source, draft, signal });
