@@ -6,7 +6,6 @@ import { useAttempt } from '@/components/ui/useAttempt';
 import { useMoment } from '@/hooks/useMoment';
 import { useRateAddress } from '@/hooks/useRateAddress';
 import { formatAge } from '@/lib/calendar/format';
-import { requireOnline } from '@/lib/network/online';
 import { runtime } from '@/lib/runtime/app-runtime';
 
 export function RateAddressCard(): ReactElement | null {
@@ -23,7 +22,7 @@ export function RateAddressCard(): ReactElement | null {
       <Row
         title={busy ? 'Fetching…' : 'Fetch rates now'}
         disabled={busy}
-        onPress={() => void run(() => requireOnline(runtime.core).then(runtime.fetchRates))}
+        onPress={() => void run(runtime.fetchRates)}
       />
     </RowGroup>
   );
